@@ -1,0 +1,20 @@
+import { AccessibilityInfo } from 'react-native';
+import Toast from 'react-native-toast-message';
+
+export interface ToastContent {
+  message: string;
+  isError?: boolean;
+  action?: { label: string; onPress: () => void };
+}
+
+const SHORT_DURATION_MS = 3500;
+const LONG_DURATION_MS = 7000;
+
+export function showToast(content: ToastContent): void {
+  Toast.show({
+    type: 'message',
+    props: content,
+    visibilityTime: content.action || content.isError ? LONG_DURATION_MS : SHORT_DURATION_MS,
+  });
+  AccessibilityInfo.announceForAccessibility(content.message);
+}
