@@ -1,0 +1,110 @@
+// The planner's numeric model of a day. Every time is in minutes after midnight.
+import { getAvailability, type Hours } from '../availability';
+import { MINUTES_PER_DAY, parseTime } from '../dates';
+import { estimateLeg, type Leg } from '../geo';
+import { MAX_ROUTE_STOPS } from '../limits';
+import type { DayOptions, PlannerExhibition } from './types';
+
+export interface Stop {
+  /** Position in `Problem.stops`. */
+  index: number;
+  exhibitionId: string;
+  visitMinutes: number;
+  /** What a route gains by including the stop. */
+  weight: number;
+  openTime: number;
+  closeTime: number;
+  lastAdmissionTime: number;
+  entryTime: number | null;
+  /** The range in which the visit can start; empty when `latestStart < earliestStart`. */
+  earliestStart: number;
+  latestStart: number;
+}
+
+export interface BreakWindow {
+  durationMinutes: number;
+  earliestStart: number;
+  latestStart: number;
+}
+
+export interface Problem {
+  /** The exhibitions that are open on the date, in input order. */
+  stops: Stop[];
+  /** `legs[from][to]` by stop index, where `from` may also be `startIndex`. */
+  legs: Leg[][];
+  startIndex: number;
+  startTime: number;
+  finishTime: number;
+  /** `null` when no break was requested or its window ends before `startTime`. */
+  breakWindow: BreakWindow | null;
+}
+
+/** One must-see stop outweighs all other stops together. */
+const MUST_SEE_WEIGHT = MAX_ROUTE_STOPS + 1;
+
+function getFinishTime(options: DayOptions): number {
+  return options.finishTime ? parseTime(options.finishTime) : MINUTES_PER_DAY;
+}
+
+function createStop(
+  options: DayOptions,
+  exhibition: PlannerExhibition,
+  hours: Hours,
+  index: number,
+): Stop {
+  const stopOptions = options.stopOptions?.find((entry) => entry.exhibitionId === exhibition.id);
+  const visitMinutes = stopOptions?.visitMinutes ?? options.visitMinutes;
+  const entryTime = stopOptions?.entryTime ? parseTime(stopOptions.entryTime) : null;
+  const openTime = parseTime(hours[0]);
+  const closeTime = parseTime(hours[1]);
+  const lastAdmissionTime = closeTime - exhibition.hall.lastAdmissionMinutes;
+  const latestEnd = Math.min(closeTime, getFinishTime(options));
+  return {
+    index,
+    exhibitionId: exhibition.id,
+    visitMinutes,
+    weight: stopOptions?.isMustSee ? MUST_SEE_WEIGHT : 1,
+    openTime,
+    closeTime,
+    lastAdmissionTime,
+    entryTime,
+    earliestStart: Math.max(openTime, entryTime ?? openTime),
+    latestStart: Math.min(latestEnd - visitMinutes, lastAdmissionTime, entryTime ?? closeTime),
+  };
+}
+
+function createBreakWindow({ breakOptions, startTime }: DayOptions): BreakWindow | null {
+  if (!breakOptions || breakOptions.latestStartTime < startTime) return null;
+  return {
+    durationMinutes: breakOptions.durationMinutes,
+    earliestStart: parseTime(breakOptions.earliestStartTime),
+    latestStart: parseTime(breakOptions.latestStartTime),
+  };
+}
+
+export function createProblem(
+  options: DayOptions,
+  exhibitions: readonly PlannerExhibition[],
+): Problem {
+  if (exhibitions.length > MAX_ROUTE_STOPS) {
+    throw new RangeError(
+      `exhibitions.length must be at most ${MAX_ROUTE_STOPS}, received ${exhibitions.length}`,
+    );
+  }
+  const stops: Stop[] = [];
+  const halls: PlannerExhibition['hall'][] = [];
+  for (const exhibition of exhibitions) {
+    const { hours } = getAvailability(exhibition, options.date);
+    if (!hours) continue;
+    stops.push(createStop(options, exhibition, hours, stops.length));
+    halls.push(exhibition.hall);
+  }
+  return {
+    stops,
+    legs: [...halls, options.startPoint].map((from) => halls.map((to) => estimateLeg(from, to))),
+    startIndex: stops.length,
+    startTime: parseTime(options.startTime),
+    finishTime: getFinishTime(options),
+    breakWindow: createBreakWindow(options),
+  };
+}

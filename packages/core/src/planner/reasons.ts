@@ -1,0 +1,39 @@
+import { formatTime } from '../dates';
+import type { Problem, Stop } from './problem';
+import { type RouteState, takeBreak, visitStop } from './simulation';
+
+function getBookingReason(stop: Stop, entryTime: number, arrivalTime: number): string | null {
+  const booking = `Booked for ${formatTime(entryTime)}`;
+  if (entryTime < stop.openTime) return `${booking}, but opens at ${formatTime(stop.openTime)}`;
+  if (entryTime < arrivalTime) return `${booking}, before you could arrive`;
+  return null;
+}
+
+/** Explains why `stop` is not in the route, by trying it as the next visit after `state`. */
+export function getUnscheduledReason(problem: Problem, state: RouteState, stop: Stop): string {
+  const arrivalTime = state.time + problem.legs[state.locationIndex][stop.index].legMinutes;
+  const bookingReason =
+    stop.entryTime === null ? null : getBookingReason(stop, stop.entryTime, arrivalTime);
+  if (bookingReason) return bookingReason;
+
+  const visitStart = Math.max(arrivalTime, stop.earliestStart);
+  const visitEnd = visitStart + stop.visitMinutes;
+  if (visitEnd > stop.closeTime) {
+    return `Closes at ${formatTime(stop.closeTime)}, before you could finish`;
+  }
+  if (visitStart > stop.lastAdmissionTime) {
+    const minutesBeforeClosing = stop.closeTime - stop.lastAdmissionTime;
+    return stop.lastAdmissionTime < stop.openTime
+      ? `Last admission is ${minutesBeforeClosing} minutes before closing, before it opens`
+      : `Last admission is at ${formatTime(stop.lastAdmissionTime)}, before you could get in`;
+  }
+  if (visitEnd > problem.finishTime) {
+    return `Would end after your ${formatTime(problem.finishTime)} finish time`;
+  }
+  const fitsAroundBreak =
+    visitStop(problem, state, stop) ?? visitStop(problem, takeBreak(state), stop);
+  if (state.pendingBreak && !fitsAroundBreak) {
+    return `No time left around your ${state.pendingBreak.durationMinutes}-minute break`;
+  }
+  return 'No time left between your other stops';
+}

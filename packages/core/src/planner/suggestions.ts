@@ -1,0 +1,113 @@
+import { getAvailability } from '../availability';
+import { addDays, formatTime, getWeekday, parseTime, WEEKDAY_NAMES } from '../dates';
+import { MIN_VISIT_MINUTES, VISIT_MINUTES_STEP } from '../limits';
+import { planRoute, scheduleRoute } from './plan';
+import type { DayOptions, PlannerExhibition, RoutePlan, Suggestion } from './types';
+
+type Exhibitions = readonly PlannerExhibition[];
+
+const MIN_START_DELAY_MINUTES = 10;
+const START_TIME_STEP_MINUTES = 5;
+const SEARCH_DAY_COUNT = 14;
+const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
+
+function canFitAll(options: DayOptions, exhibitions: Exhibitions): boolean {
+  return planRoute(options, exhibitions).unscheduledStops.length === 0;
+}
+
+function formatAllFit(stopCount: number): string {
+  if (stopCount === 1) return 'It fits';
+  return stopCount === 2 ? 'Both fit' : `All ${stopCount} fit`;
+}
+
+/** A weekday name alone is ambiguous from a week ahead. */
+function formatDay(date: string, dayOffset: number): string {
+  const weekdayName = WEEKDAY_NAMES[getWeekday(date)];
+  if (dayOffset < WEEKDAY_NAMES.length) return weekdayName;
+  const [, month, day] = date.split('-').map(Number);
+  return `${weekdayName}, ${MONTH_NAMES[month - 1]} ${day}`;
+}
+
+function suggestLaterStart(
+  options: DayOptions,
+  exhibitions: Exhibitions,
+  plan: RoutePlan,
+): Suggestion | null {
+  if (plan.stops.length === 0) return null;
+  const order = plan.stops.flatMap((stop) =>
+    exhibitions.filter(({ id }) => id === stop.exhibitionId),
+  );
+  const startTime = parseTime(options.startTime);
+  const totalWaitMinutes = plan.stops.reduce((sum, stop) => sum + stop.waitMinutes, 0);
+  for (const waitMinutes of [totalWaitMinutes, plan.stops[0].waitMinutes]) {
+    const latestStart = startTime + waitMinutes;
+    const laterStart = latestStart - (latestStart % START_TIME_STEP_MINUTES);
+    const delayMinutes = laterStart - startTime;
+    if (delayMinutes < MIN_START_DELAY_MINUTES) continue;
+    const change = { startTime: formatTime(laterStart) };
+    const laterPlan = scheduleRoute({ ...options, ...change }, order);
+    const isSameDay =
+      laterPlan.stops.length === order.length &&
+      laterPlan.totalMinutes === plan.totalMinutes - delayMinutes &&
+      (laterPlan.scheduledBreak !== null || plan.scheduledBreak === null);
+    if (isSameDay) {
+      return { kind: 'laterStart', label: `Start at ${change.startTime} to skip the wait`, change };
+    }
+  }
+  return null;
+}
+
+function suggestShorterVisits(options: DayOptions, exhibitions: Exhibitions): Suggestion | null {
+  if (exhibitions.some((exhibition) => !getAvailability(exhibition, options.date).hours))
+    return null;
+  // Longer visits never fit more stops, so the first length that fails ends the search.
+  let suggestion: Suggestion | null = null;
+  for (
+    let visitMinutes = MIN_VISIT_MINUTES;
+    visitMinutes < options.visitMinutes;
+    visitMinutes += VISIT_MINUTES_STEP
+  ) {
+    if (!canFitAll({ ...options, visitMinutes }, exhibitions)) break;
+    const label = `${formatAllFit(exhibitions.length)} with ${visitMinutes}-minute visits`;
+    suggestion = { kind: 'shorterVisits', label, change: { visitMinutes } };
+  }
+  return suggestion;
+}
+
+function suggestOtherDate(options: DayOptions, exhibitions: Exhibitions): Suggestion | null {
+  const hasBooking = options.stopOptions?.some(
+    ({ exhibitionId, entryTime }) => entryTime && exhibitions.some(({ id }) => id === exhibitionId),
+  );
+  if (hasBooking) return null;
+  const getHoursOn = (date: string) =>
+    exhibitions.map((exhibition) => getAvailability(exhibition, date).hours);
+  // Dates with equal hours have equal plans.
+  const triedHours = new Set([getHoursOn(options.date).join()]);
+  for (let dayOffset = 1; dayOffset <= SEARCH_DAY_COUNT; dayOffset++) {
+    const date = addDays(options.date, dayOffset);
+    const hours = getHoursOn(date);
+    if (hours.includes(null) || triedHours.has(hours.join())) continue;
+    triedHours.add(hours.join());
+    if (canFitAll({ ...options, date }, exhibitions)) {
+      const label = `${formatAllFit(exhibitions.length)} on ${formatDay(date, dayOffset)}`;
+      return { kind: 'otherDate', label, change: { date } };
+    }
+  }
+  return null;
+}
+
+/** Changes that would improve `plan`, which must be `planRoute(options, exhibitions)`. */
+export function getSuggestions(
+  options: DayOptions,
+  exhibitions: Exhibitions,
+  plan: RoutePlan,
+): Suggestion[] {
+  const suggestions = [suggestLaterStart(options, exhibitions, plan)];
+  if (plan.unscheduledStops.length > 0) {
+    suggestions.push(
+      suggestShorterVisits(options, exhibitions),
+      suggestOtherDate(options, exhibitions),
+    );
+  }
+  return suggestions.filter((suggestion) => suggestion !== null);
+}
