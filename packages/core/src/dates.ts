@@ -42,7 +42,7 @@ export function addDays(date: string, dayCount: number): string {
 }
 
 export function getWeekday(date: string): Weekday {
-  return WEEKDAYS[parseDate(date).getUTCDay()];
+  return parseDate(date).getUTCDay() as Weekday;
 }
 
 /** Negative when `to` is before `from`. */

@@ -17,7 +17,7 @@ export function findOptimalRoute(problem: Problem, initialRoute: RouteState): Ro
     )) {
       for (const stop of problem.stops) {
         if (origin.visitedMask & (1 << stop.index)) continue;
-        const state = visitStop(problem, origin, stop);
+        const state = visitStop(origin, stop);
         if (!state) continue;
         if (isBetterScore(state, best)) best = state;
         const key =

@@ -1,26 +1,24 @@
-import type { Problem, Stop } from './problem';
+import { getLeg, type Problem, type Stop } from './problem';
 import { isBetterScore, type RouteState, simulateOrder } from './simulation';
 
 function getNearestNeighborOrder(problem: Problem): Stop[] {
   const order: Stop[] = [];
   const remainingStops = [...problem.stops];
-  let locationIndex = problem.startIndex;
   while (remainingStops.length > 0) {
-    const legs = problem.legs[locationIndex];
+    const location = order[order.length - 1] ?? problem.start;
     const nearest = remainingStops.reduce((best, stop) =>
-      legs[stop.index].legMeters < legs[best.index].legMeters ? stop : best,
+      getLeg(location, stop).legMeters < getLeg(location, best).legMeters ? stop : best,
     );
     remainingStops.splice(remainingStops.indexOf(nearest), 1);
     order.push(nearest);
-    locationIndex = nearest.index;
   }
   return order;
 }
 
 function reverseSegment(order: readonly Stop[], first: number, last: number): Stop[] {
-  return order.map((stop, index) =>
-    index >= first && index <= last ? order[first + last - index] : stop,
-  );
+  return order
+    .slice(0, first)
+    .concat(order.slice(first, last + 1).reverse(), order.slice(last + 1));
 }
 
 /** Nearest-neighbor, then 2-opt until no reversal improves the simulated route. */

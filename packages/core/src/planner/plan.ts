@@ -2,7 +2,7 @@ import { getAvailability, STATUS_LABELS } from '../availability';
 import { formatTime } from '../dates';
 import { findOptimalRoute } from './exact-search';
 import { findHeuristicRoute } from './heuristic';
-import { createProblem, type Problem, type Stop } from './problem';
+import { createProblem, getLeg, type Problem, type Stop } from './problem';
 import { getUnscheduledReason } from './reasons';
 import {
   createInitialState,
@@ -20,13 +20,8 @@ import type {
   UnscheduledStop,
 } from './types';
 
-function createPlannedStop(
-  problem: Problem,
-  origin: RouteState,
-  stop: Stop,
-  departureTime: number,
-): PlannedStop {
-  const leg = problem.legs[origin.locationIndex][stop.index];
+function createPlannedStop(origin: RouteState, stop: Stop, departureTime: number): PlannedStop {
+  const leg = getLeg(origin.location, stop);
   const visitStart = departureTime - stop.visitMinutes;
   return {
     exhibitionId: stop.exhibitionId,
@@ -46,7 +41,7 @@ function createRoutePlan(
   let scheduledBreak: ScheduledBreak | null = null;
   for (const { previous, stop, time } of getStateSequence(route)) {
     if (previous && stop) {
-      stops.push(createPlannedStop(problem, previous, stop, time));
+      stops.push(createPlannedStop(previous, stop, time));
     } else if (previous?.pendingBreak) {
       scheduledBreak = {
         afterStopCount: stops.length,

@@ -1,13 +1,24 @@
 // The planner's numeric model of a day. Every time is in minutes after midnight.
 import { getAvailability, type Hours } from '../availability';
 import { MINUTES_PER_DAY, parseTime } from '../dates';
-import { estimateLeg, type Leg } from '../geo';
+import { type Coordinates, estimateLeg, type Leg } from '../geo';
 import { MAX_ROUTE_STOPS } from '../limits';
 import type { DayOptions, PlannerExhibition } from './types';
 
-export interface Stop {
-  /** Position in `Problem.stops`. */
+/** The start point or a stop. */
+export interface Location extends Coordinates {
+  /** The position in `Problem.stops`; for the start point, the stop count. */
   index: number;
+  /** The walk to each stop, by stop index. */
+  edges: Edge[];
+}
+
+export interface Edge {
+  stop: Stop;
+  leg: Leg;
+}
+
+export interface Stop extends Location {
   exhibitionId: string;
   visitMinutes: number;
   /** What a route gains by including the stop. */
@@ -30,9 +41,7 @@ export interface BreakWindow {
 export interface Problem {
   /** The exhibitions that are open on the date, in input order. */
   stops: Stop[];
-  /** `legs[from][to]` by stop index, where `from` may also be `startIndex`. */
-  legs: Leg[][];
-  startIndex: number;
+  start: Location;
   startTime: number;
   finishTime: number;
   /** `null` when no break was requested or its window ends before `startTime`. */
@@ -40,7 +49,7 @@ export interface Problem {
 }
 
 /** One must-see stop outweighs all other stops together. */
-const MUST_SEE_WEIGHT = MAX_ROUTE_STOPS + 1;
+export const MUST_SEE_WEIGHT = MAX_ROUTE_STOPS + 1;
 
 function getFinishTime(options: DayOptions): number {
   return options.finishTime ? parseTime(options.finishTime) : MINUTES_PER_DAY;
@@ -60,7 +69,10 @@ function createStop(
   const lastAdmissionTime = closeTime - exhibition.hall.lastAdmissionMinutes;
   const latestEnd = Math.min(closeTime, getFinishTime(options));
   return {
+    lat: exhibition.hall.lat,
+    lng: exhibition.hall.lng,
     index,
+    edges: [],
     exhibitionId: exhibition.id,
     visitMinutes,
     weight: stopOptions?.isMustSee ? MUST_SEE_WEIGHT : 1,
@@ -82,6 +94,12 @@ function createBreakWindow({ breakOptions, startTime }: DayOptions): BreakWindow
   };
 }
 
+export function getLeg(from: Location, to: Stop): Leg {
+  const edge = from.edges[to.index];
+  if (!edge) throw new RangeError(`No edge from location ${from.index} to stop ${to.index}`);
+  return edge.leg;
+}
+
 export function createProblem(
   options: DayOptions,
   exhibitions: readonly PlannerExhibition[],
@@ -92,17 +110,18 @@ export function createProblem(
     );
   }
   const stops: Stop[] = [];
-  const halls: PlannerExhibition['hall'][] = [];
   for (const exhibition of exhibitions) {
     const { hours } = getAvailability(exhibition, options.date);
-    if (!hours) continue;
-    stops.push(createStop(options, exhibition, hours, stops.length));
-    halls.push(exhibition.hall);
+    if (hours) stops.push(createStop(options, exhibition, hours, stops.length));
+  }
+  const { lat, lng } = options.startPoint;
+  const start: Location = { lat, lng, index: stops.length, edges: [] };
+  for (const location of [start, ...stops]) {
+    location.edges = stops.map((stop) => ({ stop, leg: estimateLeg(location, stop) }));
   }
   return {
     stops,
-    legs: [...halls, options.startPoint].map((from) => halls.map((to) => estimateLeg(from, to))),
-    startIndex: stops.length,
+    start,
     startTime: parseTime(options.startTime),
     finishTime: getFinishTime(options),
     breakWindow: createBreakWindow(options),

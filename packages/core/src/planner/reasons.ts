@@ -1,5 +1,5 @@
 import { formatTime } from '../dates';
-import type { Problem, Stop } from './problem';
+import { getLeg, type Problem, type Stop } from './problem';
 import { type RouteState, takeBreak, visitStop } from './simulation';
 
 function getBookingReason(stop: Stop, entryTime: number, arrivalTime: number): string | null {
@@ -11,7 +11,7 @@ function getBookingReason(stop: Stop, entryTime: number, arrivalTime: number): s
 
 /** Explains why `stop` is not in the route, by trying it as the next visit after `state`. */
 export function getUnscheduledReason(problem: Problem, state: RouteState, stop: Stop): string {
-  const arrivalTime = state.time + problem.legs[state.locationIndex][stop.index].legMinutes;
+  const arrivalTime = state.time + getLeg(state.location, stop).legMinutes;
   const bookingReason =
     stop.entryTime === null ? null : getBookingReason(stop, stop.entryTime, arrivalTime);
   if (bookingReason) return bookingReason;
@@ -30,8 +30,7 @@ export function getUnscheduledReason(problem: Problem, state: RouteState, stop: 
   if (visitEnd > problem.finishTime) {
     return `Would end after your ${formatTime(problem.finishTime)} finish time`;
   }
-  const fitsAroundBreak =
-    visitStop(problem, state, stop) ?? visitStop(problem, takeBreak(state), stop);
+  const fitsAroundBreak = visitStop(state, stop) ?? visitStop(takeBreak(state), stop);
   if (state.pendingBreak && !fitsAroundBreak) {
     return `No time left around your ${state.pendingBreak.durationMinutes}-minute break`;
   }

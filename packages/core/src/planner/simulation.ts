@@ -1,4 +1,4 @@
-import type { BreakWindow, Problem, Stop } from './problem';
+import { type BreakWindow, getLeg, type Location, type Problem, type Stop } from './problem';
 
 export interface Score {
   /** The sum of the visited stops' weights. */
@@ -13,8 +13,7 @@ export interface RouteState extends Score {
   previous: RouteState | null;
   /** The stop that the last step visited; `null` for the start and for the break. */
   stop: Stop | null;
-  /** The visitor's location, as a row index of `Problem.legs`. */
-  locationIndex: number;
+  location: Location;
   /** Bit `stop.index` is set for each visited stop. */
   visitedMask: number;
   /** The break that is still to be taken. Invariant: `time <= pendingBreak.latestStart`. */
@@ -34,15 +33,15 @@ export function createInitialState(problem: Problem): RouteState {
     meters: 0,
     previous: null,
     stop: null,
-    locationIndex: problem.startIndex,
+    location: problem.start,
     visitedMask: 0,
     pendingBreak: problem.breakWindow,
   };
 }
 
 /** Walks to `stop`, waits if early and visits it. Returns `null` when the visit does not fit. */
-export function visitStop(problem: Problem, state: RouteState, stop: Stop): RouteState | null {
-  const leg = problem.legs[state.locationIndex][stop.index];
+export function visitStop(state: RouteState, stop: Stop): RouteState | null {
+  const leg = getLeg(state.location, stop);
   const visitStart = Math.max(state.time + leg.legMinutes, stop.earliestStart);
   if (visitStart > stop.latestStart) return null;
   const time = visitStart + stop.visitMinutes;
@@ -53,7 +52,7 @@ export function visitStop(problem: Problem, state: RouteState, stop: Stop): Rout
     meters: state.meters + leg.legMeters,
     previous: state,
     stop,
-    locationIndex: stop.index,
+    location: stop,
     visitedMask: state.visitedMask | (1 << stop.index),
     pendingBreak: state.pendingBreak,
   };
@@ -74,10 +73,9 @@ function simulateWithBreak(
   breakIndex: number,
 ): RouteState {
   let state = createInitialState(problem);
-  for (let index = 0; index < order.length; index++) {
-    const origin = index >= breakIndex ? takeBreak(state) : state;
-    state = visitStop(problem, origin, order[index]) ?? state;
-  }
+  order.forEach((stop, index) => {
+    state = visitStop(index >= breakIndex ? takeBreak(state) : state, stop) ?? state;
+  });
   return state;
 }
 

@@ -24,7 +24,8 @@ function formatAllFit(stopCount: number): string {
 function formatDay(date: string, dayOffset: number): string {
   const weekdayName = WEEKDAY_NAMES[getWeekday(date)];
   if (dayOffset < WEEKDAY_NAMES.length) return weekdayName;
-  const [, month, day] = date.split('-').map(Number);
+  const month = Number(date.slice(5, 7));
+  const day = Number(date.slice(8));
   return `${weekdayName}, ${MONTH_NAMES[month - 1]} ${day}`;
 }
 
@@ -33,13 +34,14 @@ function suggestLaterStart(
   exhibitions: Exhibitions,
   plan: RoutePlan,
 ): Suggestion | null {
-  if (plan.stops.length === 0) return null;
+  const [firstStop] = plan.stops;
+  if (!firstStop) return null;
   const order = plan.stops.flatMap((stop) =>
     exhibitions.filter(({ id }) => id === stop.exhibitionId),
   );
   const startTime = parseTime(options.startTime);
   const totalWaitMinutes = plan.stops.reduce((sum, stop) => sum + stop.waitMinutes, 0);
-  for (const waitMinutes of [totalWaitMinutes, plan.stops[0].waitMinutes]) {
+  for (const waitMinutes of [totalWaitMinutes, firstStop.waitMinutes]) {
     const latestStart = startTime + waitMinutes;
     const laterStart = latestStart - (latestStart % START_TIME_STEP_MINUTES);
     const delayMinutes = laterStart - startTime;

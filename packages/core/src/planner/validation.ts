@@ -62,8 +62,9 @@ export function validateDayOptions(
 export function getTimeZoneConflict(
   exhibitions: readonly { hall: { name: string; timeZone: string } }[],
 ): string | null {
-  const halls = exhibitions.map(({ hall }) => hall);
-  const otherHall = halls.find(({ timeZone }) => timeZone !== halls[0].timeZone);
+  const [firstHall, ...halls] = exhibitions.map(({ hall }) => hall);
+  if (!firstHall) return null;
+  const otherHall = halls.find(({ timeZone }) => timeZone !== firstHall.timeZone);
   if (!otherHall) return null;
-  return `${halls[0].name} and ${otherHall.name} are in different time zones, so they can’t share a route`;
+  return `${firstHall.name} and ${otherHall.name} are in different time zones, so they can’t share a route`;
 }
