@@ -1,4 +1,5 @@
-import type { Problem } from './problem';
+import { createRelaxationCache, getBestPossibleScore } from './bound';
+import type { Edge, Problem } from './problem';
 import {
   createInitialState,
   isBetterScore,
@@ -7,32 +8,56 @@ import {
   visitStop,
 } from './simulation';
 
-export function findOptimalRoute(problem: Problem, initialRoute: RouteState): RouteState {
-  let best = initialRoute;
-  let states = [createInitialState(problem)];
-  while (states.length > 0) {
-    const frontiers = new Map<number, RouteState[]>();
-    for (const origin of states.flatMap((state) =>
-      state.pendingBreak ? [state, takeBreak(state)] : [state],
-    )) {
-      for (const stop of problem.stops) {
-        if (origin.visitedMask & (1 << stop.index)) continue;
-        const state = visitStop(origin, stop);
-        if (!state) continue;
-        if (isBetterScore(state, best)) best = state;
-        const key =
-          (state.visitedMask * problem.stops.length + stop.index) * 2 +
-          (state.pendingBreak ? 1 : 0);
-        const frontier = frontiers.get(key) ?? [];
-        if (frontier.some((other) => other.time <= state.time && other.meters <= state.meters))
-          continue;
-        frontiers.set(key, [
-          ...frontier.filter((other) => other.time < state.time || other.meters < state.meters),
-          state,
-        ]);
-      }
-    }
-    states = [...frontiers.values()].flat();
+/** Expanded states, grouped by visited stops, location and whether the break is pending. */
+type DominanceTable = Map<number, RouteState[]>;
+
+/**
+ * Adds `state` unless another state of its group is at least as early and at least as short.
+ * Both are compared, because a wait can cancel a lead in time and leave meters to decide.
+ */
+function addUnlessDominated(table: DominanceTable, problem: Problem, state: RouteState): boolean {
+  const locationCount = problem.stops.length + 1;
+  const key =
+    (state.visitedMask * locationCount + state.location.index) * 2 + (state.pendingBreak ? 1 : 0);
+  const group = table.get(key);
+  if (!group) {
+    table.set(key, [state]);
+    return true;
   }
+  if (group.some((other) => other.time <= state.time && other.meters <= state.meters)) return false;
+  group.push(state);
+  return true;
+}
+
+/** The edges to the unvisited stops that the visitor can still reach in time. */
+function getCandidateEdges(state: RouteState): Edge[] {
+  return state.location.edgesByDistance.filter(
+    ({ stop, leg }) =>
+      !(state.visitedMask & stop.bit) &&
+      state.time + leg.legMinutes <= stop.latestStart &&
+      stop.earliestStart <= stop.latestStart,
+  );
+}
+
+/** Depth-first branch and bound. Returns `initialRoute` unless a strictly better route exists. */
+export function findOptimalRoute(problem: Problem, initialRoute: RouteState): RouteState {
+  const getRelaxation = createRelaxationCache(problem);
+  const dominanceTable: DominanceTable = new Map();
+  let best = initialRoute;
+
+  function expandState(state: RouteState): void {
+    if (!addUnlessDominated(dominanceTable, problem, state)) return;
+    if (isBetterScore(state, best)) best = state;
+    const edges = getCandidateEdges(state);
+    const relaxation = getRelaxation(edges.reduce((mask, edge) => mask | edge.stop.bit, 0));
+    for (const edge of edges) {
+      if (!isBetterScore(getBestPossibleScore(state, edge, relaxation), best)) continue;
+      const nextState = visitStop(state, edge.stop);
+      if (nextState) expandState(nextState);
+    }
+    if (state.pendingBreak) expandState(takeBreak(state));
+  }
+
+  expandState(createInitialState(problem));
   return best;
 }

@@ -1,16 +1,12 @@
-import { getLeg, type Problem, type Stop } from './problem';
+import type { Problem, Stop } from './problem';
 import { isBetterScore, type RouteState, simulateOrder } from './simulation';
 
 function getNearestNeighborOrder(problem: Problem): Stop[] {
   const order: Stop[] = [];
-  const remainingStops = [...problem.stops];
-  while (remainingStops.length > 0) {
-    const location = order[order.length - 1] ?? problem.start;
-    const nearest = remainingStops.reduce((best, stop) =>
-      getLeg(location, stop).legMeters < getLeg(location, best).legMeters ? stop : best,
-    );
-    remainingStops.splice(remainingStops.indexOf(nearest), 1);
-    order.push(nearest);
+  let edge = problem.start.edgesByDistance[0];
+  while (edge) {
+    order.push(edge.stop);
+    edge = edge.stop.edgesByDistance.find(({ stop }) => !order.includes(stop));
   }
   return order;
 }

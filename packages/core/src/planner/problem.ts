@@ -11,6 +11,8 @@ export interface Location extends Coordinates {
   index: number;
   /** The walk to each stop, by stop index. */
   edges: Edge[];
+  /** The same edges, shortest first. */
+  edgesByDistance: Edge[];
 }
 
 export interface Edge {
@@ -19,6 +21,8 @@ export interface Edge {
 }
 
 export interface Stop extends Location {
+  /** `1 << index`, for bit masks of stops. */
+  bit: number;
   exhibitionId: string;
   visitMinutes: number;
   /** What a route gains by including the stop. */
@@ -73,6 +77,8 @@ function createStop(
     lng: exhibition.hall.lng,
     index,
     edges: [],
+    edgesByDistance: [],
+    bit: 1 << index,
     exhibitionId: exhibition.id,
     visitMinutes,
     weight: stopOptions?.isMustSee ? MUST_SEE_WEIGHT : 1,
@@ -115,9 +121,12 @@ export function createProblem(
     if (hours) stops.push(createStop(options, exhibition, hours, stops.length));
   }
   const { lat, lng } = options.startPoint;
-  const start: Location = { lat, lng, index: stops.length, edges: [] };
+  const start: Location = { lat, lng, index: stops.length, edges: [], edgesByDistance: [] };
   for (const location of [start, ...stops]) {
     location.edges = stops.map((stop) => ({ stop, leg: estimateLeg(location, stop) }));
+    location.edgesByDistance = [...location.edges].sort(
+      (a, b) => a.leg.legMeters - b.leg.legMeters,
+    );
   }
   return {
     stops,

@@ -14,7 +14,7 @@ export interface RouteState extends Score {
   /** The stop that the last step visited; `null` for the start and for the break. */
   stop: Stop | null;
   location: Location;
-  /** Bit `stop.index` is set for each visited stop. */
+  /** The bits of the visited stops. */
   visitedMask: number;
   /** The break that is still to be taken. Invariant: `time <= pendingBreak.latestStart`. */
   pendingBreak: BreakWindow | null;
@@ -53,7 +53,7 @@ export function visitStop(state: RouteState, stop: Stop): RouteState | null {
     previous: state,
     stop,
     location: stop,
-    visitedMask: state.visitedMask | (1 << stop.index),
+    visitedMask: state.visitedMask | stop.bit,
     pendingBreak: state.pendingBreak,
   };
 }
@@ -63,7 +63,17 @@ export function takeBreak(state: RouteState): RouteState {
   if (!state.pendingBreak) return state;
   const { earliestStart, durationMinutes } = state.pendingBreak;
   const time = Math.max(state.time, earliestStart) + durationMinutes;
-  return { ...state, time, previous: state, stop: null, pendingBreak: null };
+  const { weight, meters, location, visitedMask } = state;
+  return {
+    weight,
+    time,
+    meters,
+    previous: state,
+    stop: null,
+    location,
+    visitedMask,
+    pendingBreak: null,
+  };
 }
 
 /** Visits `order` and skips what does not fit. The break precedes the first visit from `breakIndex` on. */
