@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface DetailRowProps {
+  label: string;
+  icon?: IconName;
+  value?: string;
+  /** A control that takes the position of `value`. Not for use together with `onPress`. */
+  children?: ReactNode;
+  onPress?: () => void;
+  /** Shown when `onPress` is set. */
+  actionIcon?: IconName;
+  isDestructive?: boolean;
+}
+
+/** A labeled value in a `CardList`. A value that does not fit wraps below its label. */
+export function DetailRow({
+  label,
+  icon,
+  value,
+  children,
+  onPress,
+  actionIcon = 'chevron-right',
+  isDestructive = false,
+}: DetailRowProps) {
+  const content = (
+    <>
+      {icon && <Icon name={icon} color={isDestructive ? 'error' : 'textMuted'} />}
+      <View style={styles.body}>
+        <Text color={isDestructive ? 'error' : 'textSecondary'} style={styles.text}>
+          {label}
+        </Text>
+        {value !== undefined && (
+          <Text variant="bodyStrong" style={styles.text}>
+            {value}
+          </Text>
+        )}
+        {children}
+      </View>
+    </>
+  );
+  if (!onPress) {
+    return <View style={[styles.row, children ? styles.controlRow : null]}>{content}</View>;
+  }
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
+      {content}
+      <View style={styles.actionIcon}>
+        <Icon name={actionIcon} size={18} />
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 16,
+    paddingVertical: 12,
+  },
+  controlRow: { paddingVertical: 3 },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 12,
+  },
+  text: { flexShrink: 1 },
+  actionIcon: { marginHorizontal: -4 },
+});

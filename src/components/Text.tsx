@@ -1,0 +1,27 @@
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import type { ColorName } from '../theme/colors';
+import { useTheme } from '../theme/theme';
+import { TEXT_STYLES, type TextVariant } from '../theme/typography';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'left' | 'center' | 'right';
+}
+
+export function Text({ variant = 'body', color, align, style, ...props }: TextProps) {
+  const { colors } = useTheme();
+  const defaultColor = variant === 'meta' ? 'textMuted' : 'text';
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      style={[
+        TEXT_STYLES[variant],
+        { color: colors[color ?? defaultColor], textAlign: align },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,24 @@
+import { Text, type TextProps } from './Text';
+
+interface TitleProps extends Omit<TextProps, 'children' | 'variant'> {
+  children: string;
+  variant?: 'display' | 'title' | 'section';
+}
+
+const TRAILING_PUNCTUATION = /[.!?…:;,)\]"'”’。！？]$/;
+
+/** A heading that ends in the brand's colored period, unless it already ends in punctuation. */
+export function Title({ children, variant = 'title', ...props }: TitleProps) {
+  // A heading is already large: beyond this multiplier single words break on a narrow phone.
+  const textProps = { variant, maxFontSizeMultiplier: variant === 'section' ? 2 : 1.4 };
+  return (
+    <Text role="heading" aria-label={children} {...textProps} {...props}>
+      {children}
+      {!TRAILING_PUNCTUATION.test(children) && (
+        <Text color="primary" {...textProps}>
+          .
+        </Text>
+      )}
+    </Text>
+  );
+}

@@ -1,0 +1,59 @@
+import { View } from 'react-native';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+
+import { useTabBarPadding } from '../hooks/useBottomPadding';
+import type { ToastContent } from '../lib/toast';
+import { BUTTON_HEIGHT, RADII, SCREEN_MARGIN, SHADOWS } from '../theme/metrics';
+import { createStylesHook } from '../theme/theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { TextButton } from './TextButton';
+
+const TOAST_CONFIG: ToastConfig = {
+  message: ({ props, isVisible }: ToastConfigParams<ToastContent>) =>
+    isVisible && <ToastMessage {...props} />,
+};
+
+export function ToastHost() {
+  return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={useTabBarPadding()} />;
+}
+
+function ToastMessage({ message, isError, action }: ToastContent) {
+  const styles = useStyles();
+  return (
+    <View role="alert" style={styles.toast}>
+      {isError && <Icon name="alert-circle-outline" color="onInverseSurface" />}
+      <Text variant="label" color="onInverseSurface" style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <TextButton
+          variant="label"
+          color="inversePrimary"
+          label={action.label}
+          onPress={() => {
+            Toast.hide();
+            action.onPress();
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  toast: {
+    alignSelf: 'stretch',
+    minHeight: BUTTON_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    marginHorizontal: SCREEN_MARGIN,
+    paddingLeft: 16,
+    paddingRight: 10,
+    borderRadius: RADII.medium,
+    backgroundColor: colors.inverseSurface,
+    boxShadow: SHADOWS.floating,
+  },
+  message: { flex: 1, paddingVertical: 12 },
+}));

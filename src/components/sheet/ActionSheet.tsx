@@ -1,0 +1,45 @@
+import { CardList } from '../Card';
+import { DetailRow } from '../DetailRow';
+import type { IconName } from '../Icon';
+import { Text } from '../Text';
+import { Sheet } from './Sheet';
+import { useActionAfterClose } from './useActionAfterClose';
+
+export interface SheetAction {
+  label: string;
+  icon: IconName;
+  onPress: () => void;
+  isDestructive?: boolean;
+  isSelected?: boolean;
+}
+
+interface ActionSheetProps {
+  isVisible: boolean;
+  title: string;
+  message?: string;
+  actions: SheetAction[];
+  onClose: () => void;
+}
+
+/** A menu. Choosing an action closes the sheet, then runs the action. */
+export function ActionSheet({ message, actions, ...sheetProps }: ActionSheetProps) {
+  const { closeAndRun, runPendingAction } = useActionAfterClose(sheetProps.onClose);
+  return (
+    <Sheet {...sheetProps} onHidden={runPendingAction}>
+      {message !== undefined && <Text color="textSecondary">{message}</Text>}
+      <CardList>
+        {actions.map(({ onPress, isSelected, ...rowProps }, index) => (
+          <DetailRow
+            key={index}
+            {...rowProps}
+            value={isSelected ? 'Selected' : undefined}
+            actionIcon={isSelected ? 'check' : 'chevron-right'}
+            onPress={() => {
+              closeAndRun(onPress);
+            }}
+          />
+        ))}
+      </CardList>
+    </Sheet>
+  );
+}
