@@ -29,6 +29,7 @@ export function DateTimePicker(props: DateTimePickerProps) {
 
   return (
     <DateTimePickerModal
+      testID="date-time-picker"
       isVisible={isVisible}
       mode={mode}
       date={getInitialDate(props)}
