@@ -9,16 +9,16 @@ it('rejects when no app handles the URL', async () => {
 });
 
 it('returns the URL that launched the app', async () => {
-  jest.mocked(Linking.getInitialURL).mockResolvedValueOnce('hallway://halls/1');
+  jest.mocked(Linking.getInitialURL).mockResolvedValueOnce('hallway://hall/1');
 
-  expect(await links.getInitialUrl()).toBe('hallway://halls/1');
+  expect(await links.getInitialUrl()).toBe('hallway://hall/1');
 });
 
 it('reports a URL that opens the running app', () => {
   const listener = jest.fn();
   links.subscribe(listener);
 
-  jest.mocked(Linking.addEventListener).mock.lastCall?.[1]({ url: 'hallway://halls/1' });
+  jest.mocked(Linking.addEventListener).mock.lastCall?.[1]({ url: 'hallway://hall/1' });
 
-  expect(listener).toHaveBeenCalledWith('hallway://halls/1');
+  expect(listener).toHaveBeenCalledWith('hallway://hall/1');
 });
