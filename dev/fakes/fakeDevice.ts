@@ -1,9 +1,9 @@
 import type { KeyValueStorage, Services } from '../../src/services/services';
 import {
   createDeviceStore,
-  watchDeviceState,
   type DeviceState,
   type DeviceStore,
+  watchDeviceState,
 } from './deviceState';
 import { createFakeLinks, type FakeLinks } from './fakeLinks';
 import { createFakeLocation } from './fakeLocation';

@@ -1,5 +1,5 @@
 import type { LocationService, LocationUpdate } from '../../src/services/location';
-import { watchDeviceState, type DeviceState, type DeviceStore } from './deviceState';
+import { type DeviceState, type DeviceStore, watchDeviceState } from './deviceState';
 
 /** Recorded in `openedUrls` when the app opens the system settings. */
 export const SETTINGS_URL = 'app-settings:';

@@ -1,0 +1,76 @@
+import { useRef, useState } from 'react';
+
+import type { FakeDevice } from '../../fakes/fakeDevice';
+import { getAppPagePath } from '../appPage';
+import { ActivitySection } from './ActivitySection';
+import { ClockSection } from './ClockSection';
+import { Choices, Section } from './controls';
+import { LocationSection } from './LocationSection';
+import { NetworkSection } from './NetworkSection';
+import { SignInSection } from './SignInSection';
+
+const SCREEN_SIZES = [
+  { label: '390 × 844', value: 'regular' },
+  { label: '320 × 640', value: 'small' },
+];
+const COLOR_SCHEMES = [
+  { label: 'Light', value: 'light' },
+  { label: 'Dark', value: 'dark' },
+];
+
+/** The iframe is the app's window, so modals, toasts and window dimensions stay in the phone. */
+export function PreviewPage() {
+  const frameRef = useRef<HTMLIFrameElement>(null);
+  const [device, setDevice] = useState<FakeDevice>();
+  const [screenSize, setScreenSize] = useState('regular');
+  const [colorScheme, setColorScheme] = useState('light');
+
+  const restartApp = () => frameRef.current?.contentWindow?.location.reload();
+  const eraseDevice = () => {
+    localStorage.clear();
+    restartApp();
+  };
+
+  return (
+    <main>
+      <iframe
+        ref={frameRef}
+        title="Hallway"
+        className={`phone ${screenSize}`}
+        style={{ colorScheme }}
+        src={getAppPagePath()}
+        onLoad={(event) => setDevice(event.currentTarget.contentWindow?.fakeDevice)}
+      />
+      <aside>
+        <h1>Hallway preview</h1>
+        <SignInSection />
+        {device && (
+          <>
+            <LocationSection device={device} />
+            <NetworkSection device={device} />
+            <ClockSection device={device} />
+            <ActivitySection device={device} />
+          </>
+        )}
+        <Section title="Phone">
+          <Choices
+            label="Screen"
+            options={SCREEN_SIZES}
+            value={screenSize}
+            onChange={setScreenSize}
+          />
+          <Choices
+            label="System appearance"
+            options={COLOR_SCHEMES}
+            value={colorScheme}
+            onChange={setColorScheme}
+          />
+          <div className="row">
+            <button onClick={restartApp}>Restart app</button>
+            <button onClick={eraseDevice}>Erase phone</button>
+          </div>
+        </Section>
+      </aside>
+    </main>
+  );
+}

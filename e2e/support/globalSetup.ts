@@ -1,0 +1,1 @@
+export { ensureEditorSession as default } from './accounts';
