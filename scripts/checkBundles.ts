@@ -63,7 +63,8 @@ function compileBytecode(bundleFile: string, bytecodeFile: string) {
     throw new Error(`hermes-compiler has no binary for platform ${process.platform}`);
   }
   const hermesc = path.join('node_modules/hermes-compiler/hermesc', hermescPath);
-  runCommand(hermesc, ['-emit-binary', '-O', '-w', '-out', bytecodeFile, bundleFile]);
+  const releaseFlags = ['-emit-binary', '-O', '-output-source-map', '-w'];
+  runCommand(hermesc, [...releaseFlags, '-out', bytecodeFile, bundleFile]);
 }
 
 function runCodegen(platform: Platform, outputDirectory: string) {

@@ -2,7 +2,7 @@
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 
 import { COLORS } from '../src/theme/colors';
 
@@ -45,7 +45,7 @@ async function writeOutput(filePath: string, content: string | Buffer) {
 }
 
 /** Renders the central 72 units of the canvas, which is what an adaptive icon's mask leaves. */
-function renderImage(markPaths: MarkPath[], options: ImageOptions): sharp.Sharp {
+function renderImage(markPaths: MarkPath[], options: ImageOptions): Sharp {
   const { size, foreground, background = 'none', cornerRadius = 0 } = options;
   const paths = markPaths.map(
     ({ pathData, opacity }) => `<path d="${pathData}" opacity="${opacity}"/>`,
