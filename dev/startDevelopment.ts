@@ -1,5 +1,7 @@
 // `npm run dev`: runs the API with its inbox, Metro and the browser preview until one of them exits.
+import { once } from 'node:events';
 import { existsSync } from 'node:fs';
+import { createServer } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import concurrently from 'concurrently';
@@ -45,16 +47,43 @@ async function waitUntilAvailable(url: string): Promise<void> {
   }
 }
 
-if (!existsSync('server/node_modules')) {
-  console.error("The server's packages are missing. Run: npm ci --prefix server");
-  process.exit(1);
+// The API's watch mode outlives a failure to listen, so a port conflict is detected beforehand.
+async function assertPortIsFree(variableName: string, port: string): Promise<void> {
+  const server = createServer().listen(Number(port));
+  await once(server, 'listening').catch(() => {
+    throw new Error(
+      `Port ${port} is in use. Stop the process that uses it, or set ${variableName}.`,
+    );
+  });
+  await once(server.close(), 'close');
 }
 
-concurrently(COMMANDS, { prefix: 'name', killOthersOn: ['failure', 'success'] }).result.catch(
-  () => {
-    process.exitCode = 1;
-  },
-);
+async function startDevelopment(): Promise<void> {
+  if (!existsSync('server/node_modules')) {
+    throw new Error("The server's packages are missing. Run: npm ci --prefix server");
+  }
+  for (const [variableName, port] of Object.entries({
+    PORT,
+    INBOX_PORT,
+    METRO_PORT,
+    PREVIEW_PORT,
+  })) {
+    await assertPortIsFree(variableName, port);
+  }
 
-const readinessUrls = [`${API_URL}/health`, `${METRO_URL}/status`, PREVIEW_URL];
-void Promise.all(readinessUrls.map(waitUntilAvailable)).then(() => console.log(SUMMARY));
+  const readinessUrls = [`${API_URL}/health`, `${METRO_URL}/status`, PREVIEW_URL];
+  void Promise.all(readinessUrls.map(waitUntilAvailable)).then(() => console.log(SUMMARY));
+
+  const { result } = concurrently(COMMANDS, {
+    prefix: 'name',
+    killOthersOn: ['failure', 'success'],
+  });
+  await result.catch(() => {
+    throw new Error('Hallway stopped because a command failed. Its output is above.');
+  });
+}
+
+startDevelopment().catch((error: Error) => {
+  console.error(error.message);
+  process.exitCode = 1;
+});
