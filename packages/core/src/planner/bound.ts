@@ -1,5 +1,5 @@
-// An optimistic score for everything that can follow a partial route. See docs/planner.md.
-import { MUST_SEE_WEIGHT, type Edge, type Problem, type Stop } from './problem';
+// An optimistic score for every route that continues a partial route. See docs/planner.md.
+import { MUST_SEE_WEIGHT, type Problem, type Stop } from './problem';
 import type { RouteState, Score } from './simulation';
 import { getSortedPairs, getSpanningLegs } from './spanning-forest';
 
@@ -10,77 +10,82 @@ interface Cost {
 
 /** What a set of stops costs at least, in any order and with no waiting. */
 export interface Relaxation {
-  /** `costs[k]` is for `k + 1` of the stops, from the start of the first visit to the end of the last. */
+  stopsByDeadline: Stop[];
+  /** `costs[k]` is for walking from one of the stops to `k + 1` others and visiting those. */
   costs: Cost[];
-  /** The time by which each visit must end, ascending. */
-  deadlines: number[];
   /** No route that visits all of the stops ends earlier. */
   earliestCompletion: number;
-  mustSeeCount: number;
-}
-
-function getDeadline(stop: Stop): number {
-  return stop.latestStart + stop.visitMinutes;
+  totalWeight: number;
+  /** From the start of the first visit to the end of the last, for all of the stops. */
+  totalMinutes: number;
 }
 
 /** Returns a memoized function from a bit mask of stops to their relaxation. */
 export function createRelaxationCache(problem: Problem): (stopMask: number) => Relaxation {
   const sortedPairs = getSortedPairs(problem.stops);
-  const stopsByDeadline = [...problem.stops].sort((a, b) => getDeadline(a) - getDeadline(b));
-  const stopsByVisitLength = [...problem.stops].sort((a, b) => a.visitMinutes - b.visitMinutes);
+  const allStopsByDeadline = [...problem.stops].sort((a, b) => a.deadline - b.deadline);
+  const allStopsByVisitLength = [...problem.stops].sort((a, b) => a.visitMinutes - b.visitMinutes);
   const relaxations = new Array<Relaxation | undefined>(1 << problem.stops.length);
 
   function createRelaxation(stopMask: number): Relaxation {
-    const deadlines = stopsByDeadline.filter((stop) => stopMask & stop.bit).map(getDeadline);
-    const legs = getSpanningLegs(sortedPairs, stopMask, deadlines.length);
+    const stopsByDeadline = allStopsByDeadline.filter((stop) => stopMask & stop.bit);
+    const legs = getSpanningLegs(sortedPairs, stopMask, stopsByDeadline.length);
     const costs: Cost[] = [];
     let minutes = 0;
     let meters = 0;
     let earliestCompletion = 0;
-    let mustSeeCount = 0;
-    for (const stop of stopsByVisitLength) {
+    let totalWeight = 0;
+    let totalMinutes = 0;
+    for (const stop of allStopsByVisitLength) {
       if (!(stopMask & stop.bit)) continue;
-      const nextLeg = legs[costs.length];
-      minutes += stop.visitMinutes;
-      costs.push({ minutes, meters });
-      minutes += nextLeg?.legMinutes ?? 0;
-      meters += nextLeg?.legMeters ?? 0;
       earliestCompletion = Math.max(earliestCompletion, stop.earliestStart + stop.visitMinutes);
-      if (stop.weight === MUST_SEE_WEIGHT) mustSeeCount++;
+      const leg = legs[costs.length];
+      totalWeight += stop.weight;
+      totalMinutes = minutes + stop.visitMinutes;
+      if (!leg) break;
+      minutes += leg.legMinutes + stop.visitMinutes;
+      meters += leg.legMeters;
+      costs.push({ minutes, meters });
     }
-    return { costs, deadlines, earliestCompletion, mustSeeCount };
+    return { stopsByDeadline, costs, earliestCompletion, totalWeight, totalMinutes };
   }
 
   return (stopMask) => (relaxations[stopMask] ??= createRelaxation(stopMask));
 }
 
+/** A route that leaves `state` by a longer leg, for a stop of `relaxation`, is worse than `best`. */
+export function getMaxLegMinutes(state: RouteState, relaxation: Relaxation, best: Score): number {
+  const canGainWeight = state.weight + relaxation.totalWeight > best.weight;
+  return canGainWeight ? Infinity : best.time - state.time - relaxation.totalMinutes;
+}
+
 /**
- * No route that continues from `state` along `edge`, and visits only stops of `relaxation` from
- * there on, scores better than the result.
+ * No route that continues `state` scores better than the result. `relaxation` must cover
+ * `state.stop` and every stop that can still follow it.
  */
-export function getBestPossibleScore(state: RouteState, edge: Edge, relaxation: Relaxation): Score {
-  const { costs, deadlines, earliestCompletion, mustSeeCount } = relaxation;
+export function getBestPossibleScore(state: RouteState, relaxation: Relaxation): Score {
+  const { stopsByDeadline, costs, earliestCompletion } = relaxation;
   const { pendingBreak } = state;
-  const firstVisitStart = Math.max(state.time + edge.leg.legMinutes, edge.stop.earliestStart);
+  let { time, meters } = state;
   let visitCount = 0;
-  let time = state.time;
-  let meters = 0;
+  let mustSeeCount = 0;
   // Matching the earliest possible visit ends to the deadlines, in order, fits the most visits.
-  for (const deadline of deadlines) {
+  for (const stop of stopsByDeadline) {
     const cost = costs[visitCount];
-    if (!cost) break;
-    let visitEnd = firstVisitStart + cost.minutes;
+    if (!cost || stop === state.stop) continue;
+    if (stop.weight === MUST_SEE_WEIGHT) mustSeeCount++;
+    let visitEnd = state.time + cost.minutes;
     if (pendingBreak && visitEnd > pendingBreak.latestStart)
       visitEnd += pendingBreak.durationMinutes;
-    if (visitEnd > deadline) continue;
+    if (visitEnd > stop.deadline) continue;
     visitCount++;
     time = visitEnd;
-    meters = cost.meters;
+    meters = state.meters + cost.meters;
   }
-  const mustSeeVisitCount = Math.min(visitCount, mustSeeCount);
+  mustSeeCount = Math.min(mustSeeCount, visitCount);
   return {
-    weight: state.weight + mustSeeVisitCount * MUST_SEE_WEIGHT + (visitCount - mustSeeVisitCount),
-    time: visitCount === deadlines.length ? Math.max(time, earliestCompletion) : time,
-    meters: state.meters + edge.leg.legMeters + meters,
+    weight: state.weight + mustSeeCount * MUST_SEE_WEIGHT + (visitCount - mustSeeCount),
+    time: visitCount === costs.length ? Math.max(time, earliestCompletion) : time,
+    meters,
   };
 }

@@ -1,4 +1,4 @@
-import { createRelaxationCache, getBestPossibleScore } from './bound';
+import { createRelaxationCache, getBestPossibleScore, getMaxLegMinutes } from './bound';
 import type { Edge, Problem } from './problem';
 import {
   createInitialState,
@@ -29,7 +29,7 @@ function addUnlessDominated(table: DominanceTable, problem: Problem, state: Rout
   return true;
 }
 
-/** The edges to the unvisited stops that the visitor can still reach in time. */
+/** The edges to the unvisited stops that the visitor can still reach in time, shortest first. */
 function getCandidateEdges(state: RouteState): Edge[] {
   return state.location.edgesByDistance.filter(
     ({ stop, leg }) =>
@@ -51,9 +51,11 @@ export function findOptimalRoute(problem: Problem, initialRoute: RouteState): Ro
     const edges = getCandidateEdges(state);
     const relaxation = getRelaxation(edges.reduce((mask, edge) => mask | edge.stop.bit, 0));
     for (const edge of edges) {
-      if (!isBetterScore(getBestPossibleScore(state, edge, relaxation), best)) continue;
+      if (edge.leg.legMinutes > getMaxLegMinutes(state, relaxation, best)) break;
       const nextState = visitStop(state, edge.stop);
-      if (nextState) expandState(nextState);
+      if (nextState && isBetterScore(getBestPossibleScore(nextState, relaxation), best)) {
+        expandState(nextState);
+      }
     }
     if (state.pendingBreak) expandState(takeBreak(state));
   }

@@ -34,6 +34,8 @@ export interface Stop extends Location {
   /** The range in which the visit can start; empty when `latestStart < earliestStart`. */
   earliestStart: number;
   latestStart: number;
+  /** `latestStart + visitMinutes`. */
+  deadline: number;
 }
 
 export interface BreakWindow {
@@ -72,6 +74,7 @@ function createStop(
   const closeTime = parseTime(hours[1]);
   const lastAdmissionTime = closeTime - exhibition.hall.lastAdmissionMinutes;
   const latestEnd = Math.min(closeTime, getFinishTime(options));
+  const latestStart = Math.min(latestEnd - visitMinutes, lastAdmissionTime, entryTime ?? closeTime);
   return {
     lat: exhibition.hall.lat,
     lng: exhibition.hall.lng,
@@ -87,7 +90,8 @@ function createStop(
     lastAdmissionTime,
     entryTime,
     earliestStart: Math.max(openTime, entryTime ?? openTime),
-    latestStart: Math.min(latestEnd - visitMinutes, lastAdmissionTime, entryTime ?? closeTime),
+    latestStart,
+    deadline: latestStart + visitMinutes,
   };
 }
 

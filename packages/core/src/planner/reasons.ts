@@ -22,9 +22,8 @@ export function getUnscheduledReason(problem: Problem, state: RouteState, stop: 
     return `Closes at ${formatTime(stop.closeTime)}, before you could finish`;
   }
   if (visitStart > stop.lastAdmissionTime) {
-    const minutesBeforeClosing = stop.closeTime - stop.lastAdmissionTime;
     return stop.lastAdmissionTime < stop.openTime
-      ? `Last admission is ${minutesBeforeClosing} minutes before closing, before it opens`
+      ? `Last admission is before it opens at ${formatTime(stop.openTime)}`
       : `Last admission is at ${formatTime(stop.lastAdmissionTime)}, before you could get in`;
   }
   if (visitEnd > problem.finishTime) {
