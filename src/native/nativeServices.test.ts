@@ -1,5 +1,5 @@
 import Clipboard from '@react-native-clipboard/clipboard';
-import { Share } from 'react-native';
+import { Appearance, Share } from 'react-native';
 
 import { MAP_PALETTES } from '../theme/colors';
 import { nativeServices } from './nativeServices';
@@ -47,4 +47,15 @@ it('returns a time zone that Intl accepts', () => {
   const timeZone = nativeServices.clock.getTimeZone();
 
   expect(new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone).toBe(timeZone);
+});
+
+it.each([
+  ['dark', 'dark'],
+  [null, 'unspecified'],
+] as const)('applies the color scheme %p to native views as %p', (colorScheme, expectedName) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+
+  nativeServices.setColorScheme(colorScheme);
+
+  expect(setColorScheme).toHaveBeenLastCalledWith(expectedName);
 });

@@ -1,5 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
+import { Appearance } from 'react-native';
 import Config from 'react-native-config';
 
 import { createMapboxBasemap } from '../lib/mapStyle';
@@ -30,6 +31,7 @@ export const nativeServices: Services = {
   links,
   shareText,
   copyText: (text) => Clipboard.setString(text),
+  setColorScheme: (colorScheme) => Appearance.setColorScheme(colorScheme ?? 'unspecified'),
   clock,
   pushGateway,
 };
