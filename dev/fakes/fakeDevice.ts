@@ -55,6 +55,8 @@ export function createFakeDevice({
       getTimeZone: () => store.getState().timeZone,
     },
     pushGateway: createFakePushGateway(store),
+    // The fake device draws no system UI that could follow the app's theme.
+    setColorScheme: () => undefined,
   };
   return {
     ...store,
