@@ -1,5 +1,6 @@
 import type { Coordinates } from '@hallway/core';
 
+import type { ColorScheme } from '../../src/theme/colors';
 import { createEmitter } from './emitter';
 
 /** `timedOut` is a granted permission with no GPS fix. */
@@ -22,6 +23,7 @@ export interface DeviceState {
   openedUrls: string[];
   sharedContents: { title: string; message: string }[];
   clipboardText: string | null;
+  colorSchemeOverride: ColorScheme | null;
 }
 
 export const DEFAULT_DEVICE_STATE: DeviceState = {
@@ -37,6 +39,7 @@ export const DEFAULT_DEVICE_STATE: DeviceState = {
   openedUrls: [],
   sharedContents: [],
   clipboardText: null,
+  colorSchemeOverride: null,
 };
 
 export interface DeviceStore {

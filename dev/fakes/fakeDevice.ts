@@ -55,8 +55,7 @@ export function createFakeDevice({
       getTimeZone: () => store.getState().timeZone,
     },
     pushGateway: createFakePushGateway(store),
-    // The fake device draws no system UI that could follow the app's theme.
-    setColorScheme: () => undefined,
+    setColorScheme: (colorSchemeOverride) => store.setState({ colorSchemeOverride }),
   };
   return {
     ...store,
