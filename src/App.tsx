@@ -11,7 +11,7 @@ import { Provider } from 'react-redux';
 import { ToastHost } from './components/ToastHost';
 import { NowProvider } from './hooks/useNow';
 import { AppNavigation } from './navigation/AppNavigation';
-import { ServicesContext, type Services } from './services/services';
+import { ServicesContext, useServices, type Services } from './services/services';
 import { useAppSelector } from './store/hooks';
 import { selectThemePreference } from './store/preferences/preferencesSlice';
 import { selectIsHydrated } from './store/session/sessionSlice';
@@ -46,6 +46,11 @@ function ThemedApp() {
   const themePreference = useAppSelector(selectThemePreference);
   const systemColorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const theme = THEMES[themePreference === 'system' ? systemColorScheme : themePreference];
+
+  const { setColorScheme } = useServices();
+  useEffect(() => {
+    setColorScheme(themePreference === 'system' ? null : themePreference);
+  }, [setColorScheme, themePreference]);
 
   return (
     <ThemeContext value={theme}>

@@ -14,18 +14,22 @@ export function Divider() {
   return <View style={styles.divider} />;
 }
 
+export function DividedList({ children }: { children: ReactNode }) {
+  return Children.toArray(children)
+    .filter(isValidElement)
+    .map((child, index) => (
+      <Fragment key={child.key}>
+        {index > 0 && <Divider />}
+        {child}
+      </Fragment>
+    ));
+}
+
 /** A card with a divider between its children. A long list uses `CardListItem` instead. */
 export function CardList({ children, ...props }: ViewProps) {
   return (
     <Card {...props}>
-      {Children.toArray(children)
-        .filter(isValidElement)
-        .map((child, index) => (
-          <Fragment key={child.key}>
-            {index > 0 && <Divider />}
-            {child}
-          </Fragment>
-        ))}
+      <DividedList>{children}</DividedList>
     </Card>
   );
 }

@@ -9,7 +9,7 @@ import { PosterFan } from './poster/PosterFan';
 import { Text } from './Text';
 import { Title } from './Title';
 
-interface EmptyStateProps {
+export interface EmptyStateProps {
   title: string;
   message: string;
   action?: ButtonProps;

@@ -37,3 +37,9 @@ export function formatArtistNames(artists: readonly { name: string }[]): string 
   }
   return artists.map((artist) => artist.name).join(', ');
 }
+
+/** The first character of each of the first two words: "MS" for "Mina Seo". */
+export function getInitials(name: string): string {
+  const words = name.trim().split(/\s+/).slice(0, 2);
+  return words.map((word) => Array.from(word)[0]?.toUpperCase() ?? '').join('');
+}

@@ -1,5 +1,6 @@
 import { createContext, useContext, type ComponentType } from 'react';
 
+import type { ColorScheme } from '../theme/colors';
 import type { LocationService } from './location';
 import type { MapService } from './map';
 import type { PushGateway } from './push';
@@ -59,6 +60,8 @@ export interface Services {
   links: LinkService;
   shareText: (content: { title: string; message: string }) => Promise<void>;
   copyText: (text: string) => void;
+  /** Themes what the system draws: keyboard, pickers, share sheet. Null follows the system. */
+  setColorScheme: (colorScheme: ColorScheme | null) => void;
   clock: Clock;
   pushGateway: PushGateway;
 }

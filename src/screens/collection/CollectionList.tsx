@@ -1,0 +1,35 @@
+import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
+
+import { EmptyState, type EmptyStateProps } from '../../components/EmptyState';
+import { SyncRefreshControl } from '../../components/SyncRefreshControl';
+import { UserDataGate } from '../../components/UserDataGate';
+import { useTabBarPadding } from '../../hooks/useBottomPadding';
+import { SCREEN_MARGIN } from '../../theme/metrics';
+
+interface CollectionListProps<Item> extends Pick<
+  FlatListProps<Item>,
+  'data' | 'keyExtractor' | 'renderItem'
+> {
+  gap?: number;
+  emptyState: EmptyStateProps;
+}
+
+export function CollectionList<Item>({ gap, emptyState, ...props }: CollectionListProps<Item>) {
+  const paddingBottom = useTabBarPadding();
+  return (
+    <FlatList
+      {...props}
+      contentContainerStyle={[styles.content, { gap, paddingBottom }]}
+      refreshControl={<SyncRefreshControl />}
+      ListEmptyComponent={
+        <UserDataGate>
+          <EmptyState {...emptyState} />
+        </UserDataGate>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN },
+});

@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import type { Follow } from '../../api/types';
+import { Avatar } from '../../components/Avatar';
+import { Tag, TagGroup } from '../../components/Tag';
+import { Text } from '../../components/Text';
+import { TextButton } from '../../components/TextButton';
+import { Touchable } from '../../components/Touchable';
+import { showToast } from '../../lib/toast';
+import { useAppDispatch } from '../../store/hooks';
+import { followTarget, unfollowTarget } from '../../store/userData/writeThunks';
+
+export function FollowRow({ follow }: { follow: Follow }) {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const { targetType, targetId, name, region } = follow;
+
+  const openTarget = () => {
+    if (targetType === 'artist') {
+      navigation.navigate('Artist', { artistId: targetId });
+    } else {
+      navigation.navigate('Hall', { hallId: targetId });
+    }
+  };
+  const unfollowWithUndo = () => {
+    dispatch(unfollowTarget({ targetType, targetId }));
+    showToast({
+      message: `Unfollowed ${name}`,
+      action: {
+        label: 'Undo',
+        onPress: () => {
+          dispatch(followTarget({ targetType, targetId, name, region }));
+        },
+      },
+    });
+  };
+
+  return (
+    <View style={styles.row}>
+      <Touchable onPress={openTarget} style={styles.target}>
+        <Avatar name={name} icon={targetType === 'hall' ? 'bank-outline' : undefined} />
+        <View style={styles.text}>
+          <TagGroup>
+            <Text variant="rowTitle" numberOfLines={2}>
+              {name}
+            </Text>
+            {follow.hasNewExhibition && <Tag label="New" tone="positive" />}
+          </TagGroup>
+          {region !== null && <Text variant="meta">{region}</Text>}
+        </View>
+      </Touchable>
+      <TextButton
+        label="unfollow"
+        color="textMuted"
+        aria-label={`Unfollow ${name}`}
+        onPress={unfollowWithUndo}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: 16 },
+  target: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, padding: 12 },
+  text: { flex: 1 },
+});

@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlatList, View } from 'react-native';
+
+import type { Exhibition } from '../../api/types';
+import { Poster, POSTER_ASPECT_RATIO } from '../../components/poster/Poster';
+import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { RADII, SCREEN_MARGIN } from '../../theme/metrics';
+import { createStylesHook } from '../../theme/theme';
+
+export interface PosterStripItem {
+  exhibition: Exhibition;
+  subtitle: string;
+  isUnread?: boolean;
+}
+
+const POSTER_WIDTH = 148;
+
+export function PosterStrip({ items }: { items: PosterStripItem[] }) {
+  const styles = useStyles();
+  return (
+    <FlatList
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      initialNumToRender={3}
+      data={items}
+      keyExtractor={({ exhibition }) => exhibition.id}
+      renderItem={({ item }) => <PosterCard {...item} />}
+      style={styles.strip}
+      contentContainerStyle={styles.cards}
+    />
+  );
+}
+
+function PosterCard({ exhibition, subtitle, isUnread }: PosterStripItem) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  return (
+    <Touchable
+      aria-label={`${exhibition.title}, ${subtitle}${isUnread ? ', unread' : ''}`}
+      style={styles.card}
+      onPress={() => {
+        navigation.navigate('Exhibition', { exhibitionId: exhibition.id });
+      }}
+    >
+      <Poster exhibition={exhibition} width={POSTER_WIDTH} borderRadius={RADII.medium} />
+      <View style={styles.titleRow}>
+        {isUnread && <View style={styles.unreadDot} />}
+        <Text variant="rowTitle" numberOfLines={2} style={styles.title}>
+          {exhibition.title}
+        </Text>
+      </View>
+      <Text variant="meta" numberOfLines={1}>
+        {subtitle}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function PosterStripSkeleton() {
+  const styles = useStyles();
+  return (
+    <Skeleton style={[styles.strip, styles.cards, styles.skeleton]}>
+      {[0, 1, 2].map((index) => (
+        <View key={index} style={[styles.card, styles.skeletonCard]}>
+          <SkeletonBlock height={POSTER_WIDTH / POSTER_ASPECT_RATIO} borderRadius={RADII.medium} />
+          <SkeletonBlock width="80%" height={16} />
+          <SkeletonBlock width="55%" height={12} />
+        </View>
+      ))}
+    </Skeleton>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  strip: { flexGrow: 0, marginHorizontal: -SCREEN_MARGIN },
+  cards: { gap: 12, paddingHorizontal: SCREEN_MARGIN },
+  card: { width: POSTER_WIDTH },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 6, marginTop: 8 },
+  title: { flex: 1 },
+  unreadDot: { width: 8, height: 8, borderRadius: RADII.pill, backgroundColor: colors.primary },
+  skeleton: { flexDirection: 'row', overflow: 'hidden' },
+  skeletonCard: { gap: 8 },
+}));

@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { RouteCard } from '../../components/RouteCard';
+import { SectionHeader } from '../../components/SectionHeader';
+import { useNow } from '../../hooks/useNow';
+import { formatCount } from '../../lib/format';
+import { useAppSelector } from '../../store/hooks';
+import { selectRoutes } from '../../store/userData/selectors';
+import { selectWalk } from '../../store/walk/walkSlice';
+import { findNextRoute } from './homeSections';
+import { PromptCard } from './PromptCard';
+
+export function WalkSection() {
+  const navigation = useNavigation();
+  const walk = useAppSelector(selectWalk);
+  if (!walk) {
+    return null;
+  }
+  const remainingCount = walk.remainingExhibitionIds.length;
+  return (
+    <PromptCard
+      icon="walk"
+      message={`${walk.routeName} · ${formatCount(remainingCount, 'stop')} to go`}
+      actionLabel={remainingCount > 0 ? 'Continue walking' : 'See your day'}
+      onPress={() => {
+        navigation.navigate('Walk');
+      }}
+    />
+  );
+}
+
+export function NextRouteSection() {
+  const nextRoute = findNextRoute(useAppSelector(selectRoutes), useNow());
+  if (!nextRoute) {
+    return null;
+  }
+  return (
+    <>
+      <SectionHeader title="Your next route" />
+      <RouteCard route={nextRoute} />
+    </>
+  );
+}

@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Exhibition } from '../../api/types';
+import { Button } from '../../components/Button';
+import { Card, DividedList } from '../../components/Card';
+import { ExhibitionRow } from '../../components/exhibition/ExhibitionRow';
+import { SectionHeader } from '../../components/SectionHeader';
+import { TextButton } from '../../components/TextButton';
+import { useNow } from '../../hooks/useNow';
+import { useAppSelector } from '../../store/hooks';
+import { selectSavedExhibitions } from '../../store/userData/selectors';
+import { getSavedSuggestions } from './homeSections';
+import { PromptCard } from './PromptCard';
+
+const MAX_ROW_COUNT = 3;
+
+export function SavedSections() {
+  const navigation = useNavigation();
+  const saved = useAppSelector(selectSavedExhibitions);
+  const nowMs = useNow();
+  const { openToday, endingSoon } = useMemo(
+    () => getSavedSuggestions(saved, nowMs),
+    [saved, nowMs],
+  );
+  if (saved.length === 0) {
+    return null;
+  }
+
+  const openSavedTab = () => {
+    navigation.navigate('Tabs', { screen: 'Saved' });
+  };
+  const renderSeeAllButton = (count: number) =>
+    count > MAX_ROW_COUNT && (
+      <TextButton label={`see all ${String(count)}`} onPress={openSavedTab} />
+    );
+
+  return (
+    <>
+      <SectionHeader
+        title="Today in your saved list"
+        action={renderSeeAllButton(openToday.length)}
+      />
+      {openToday.length === 0 ? (
+        <PromptCard
+          icon="calendar-outline"
+          message="Nothing left to see in your list is open today."
+          actionLabel="Pick another day"
+          onPress={openSavedTab}
+        />
+      ) : (
+        <Card>
+          <ExhibitionList exhibitions={openToday} />
+          <Button
+            label="Build today’s route"
+            icon="map-marker-path"
+            style={styles.routeButton}
+            onPress={() => {
+              navigation.navigate('RouteBuilder', { shouldPreselect: true });
+            }}
+          />
+        </Card>
+      )}
+      {endingSoon.length > 0 && (
+        <>
+          <SectionHeader title="Last chance" action={renderSeeAllButton(endingSoon.length)} />
+          <Card>
+            <ExhibitionList exhibitions={endingSoon} />
+          </Card>
+        </>
+      )}
+    </>
+  );
+}
+
+function ExhibitionList({ exhibitions }: { exhibitions: Exhibition[] }) {
+  return (
+    <DividedList>
+      {exhibitions.slice(0, MAX_ROW_COUNT).map((exhibition) => (
+        <ExhibitionRow key={exhibition.id} exhibition={exhibition} />
+      ))}
+    </DividedList>
+  );
+}
+
+const styles = StyleSheet.create({
+  routeButton: { margin: 12, marginTop: 2 },
+});

@@ -1,0 +1,46 @@
+import { getAvailability } from '@hallway/core';
+
+import type { Exhibition, FeedItem, Route, SavedExhibition } from '../../api/types';
+import { getLocalDateTime } from '../../lib/dates';
+import { getEndingTag } from '../../lib/statusTags';
+
+export function getGreeting(time: string): string {
+  if (time >= '05:00' && time < '12:00') {
+    return 'Good morning';
+  }
+  return time >= '12:00' && time < '18:00' ? 'Good afternoon' : 'Good evening';
+}
+
+/** The name of the followed artist or hall that put `item` in the feed. */
+export function getFeedReason({ reason, targetId, exhibition }: FeedItem): string {
+  const artist = reason === 'artist' && exhibition.artists.find(({ id }) => id === targetId);
+  return artist ? artist.name : exhibition.hall.name;
+}
+
+function getHallDate(exhibition: Exhibition, nowMs: number): string {
+  return getLocalDateTime(nowMs, exhibition.hall.timeZone).date;
+}
+
+/** Saved exhibitions that the user has not visited, those ending soonest first. */
+export function getSavedSuggestions(saved: readonly SavedExhibition[], nowMs: number) {
+  const unvisited = saved
+    .filter(({ visitedAt }) => visitedAt === null)
+    .map(({ exhibition }) => exhibition)
+    .sort((a, b) => Date.parse(a.endDate) - Date.parse(b.endDate));
+  return {
+    openToday: unvisited.filter(
+      (exhibition) => getAvailability(exhibition, getHallDate(exhibition, nowMs)).status === 'open',
+    ),
+    endingSoon: unvisited.filter(
+      (exhibition) =>
+        exhibition.published && getEndingTag(exhibition.endDate, getHallDate(exhibition, nowMs)),
+    ),
+  };
+}
+
+export function findNextRoute(routes: readonly Route[], nowMs: number): Route | undefined {
+  const getStart = ({ date, startTime }: Route) => `${date} ${startTime}`;
+  return routes
+    .filter(({ date, exhibitions: [first] }) => first && date >= getHallDate(first, nowMs))
+    .sort((a, b) => getStart(a).localeCompare(getStart(b)))[0];
+}
