@@ -8,6 +8,7 @@ import {
 import { DatabaseError, type Pool, type PoolClient, type QueryResultRow } from 'pg';
 import { CONFIG, type Config } from '../config/config';
 import { createPool } from './pool';
+import { createTypeParsers } from './type-parsers';
 
 const MAX_CONNECTION_COUNT = 10;
 
@@ -23,7 +24,11 @@ export class Database implements OnApplicationShutdown {
   private readonly transactionClient = new AsyncLocalStorage<PoolClient>();
 
   constructor(@Inject(CONFIG) config: Pick<Config, 'databaseUrl'>) {
-    this.pool = createPool(config.databaseUrl, MAX_CONNECTION_COUNT);
+    this.pool = createPool({
+      connectionString: config.databaseUrl,
+      max: MAX_CONNECTION_COUNT,
+      types: createTypeParsers(),
+    });
   }
 
   /** Runs inside the caller's transaction, if there is one. */

@@ -2,10 +2,14 @@ import { join } from 'node:path';
 import { Logger as WorkerLogger, runMigrations as runWorkerMigrations } from 'graphile-worker';
 import { runner } from 'node-pg-migrate';
 import { SERVER_DIRECTORY } from '../config/server-directory';
+import { loadBundledGazetteer } from '../gazetteer/loading/load-bundled-gazetteer';
 
 const discardLog = () => undefined;
 
-/** Applies the pending migrations, the job queue's included, and returns the names of ours. */
+/**
+ * Applies the pending migrations, the job queue's included, and loads the bundled gazetteer.
+ * Returns the names of our applied migrations.
+ */
 export async function migrateDatabase(databaseUrl: string): Promise<string[]> {
   const migrations = await runner({
     databaseUrl,
@@ -20,5 +24,6 @@ export async function migrateDatabase(databaseUrl: string): Promise<string[]> {
     connectionString: databaseUrl,
     logger: new WorkerLogger(() => discardLog),
   });
+  await loadBundledGazetteer(databaseUrl);
   return migrations.map((migration) => migration.name);
 }

@@ -1,15 +1,12 @@
-import { Pool } from 'pg';
-import { createTypeParsers } from './type-parsers';
+import { Pool, type PoolConfig } from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 5_000;
 
-export function createPool(databaseUrl: string, maxConnectionCount: number): Pool {
+export function createPool(options: PoolConfig): Pool {
   const pool = new Pool({
-    connectionString: databaseUrl,
-    max: maxConnectionCount,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
-    types: createTypeParsers(),
+    ...options,
   });
   // A dropped connection emits 'error', which ends the process unless it has a listener. Nothing
   // else is needed: the pool discards the client, and a query that was using it rejects.

@@ -1,0 +1,8 @@
+export const DELIVER_PUSHES_TASK = 'deliver_pushes';
+export const PURGE_EXPIRED_TASK = 'purge_expired';
+
+/** The payload of a `deliver_pushes` job. It holds no personal data. */
+export interface PushBatch {
+  exhibitionId: string;
+  batchIndex: number;
+}

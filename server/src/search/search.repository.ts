@@ -1,0 +1,67 @@
+import { Injectable } from '@nestjs/common';
+import { ARTIST_COLUMNS } from '../artists/artists.repository';
+import type { Artist } from '../artists/dto/artist.dto';
+import { Database } from '../database/database';
+import { createSearchCondition } from '../database/search-condition';
+import {
+  EXHIBITION_COLUMNS,
+  IS_CURRENT_OR_UPCOMING,
+  type ExhibitionRow,
+} from '../exhibitions/exhibition-row';
+import type { PlacedHall } from '../halls/dto/hall.dto';
+import { HALL_COLUMNS } from '../halls/hall-columns';
+
+const MAX_RESULT_COUNT = 30;
+/** Only this many matches are ranked, which bounds the cost of a very common term. */
+const MAX_CANDIDATE_COUNT = 200;
+
+/** Ranks by how early the first term starts a word, so a title outranks an artist's or hall's name. */
+function getRankingSql(alias: string): string {
+  return `nullif(strpos(${alias}.search_text, normalize_search_text(' ' || $1)), 0),
+    length(${alias}.search_text), ${alias}.id`;
+}
+
+/** Every `query` has at least one search term. */
+@Injectable()
+export class SearchRepository {
+  constructor(private readonly database: Database) {}
+
+  findExhibitions(query: string): Promise<ExhibitionRow[]> {
+    const search = createSearchCondition('search_text', query);
+    // No hall's local date is more than two days behind the database's.
+    return this.database.query(
+      `SELECT ${EXHIBITION_COLUMNS}
+       FROM (
+         SELECT * FROM exhibition
+         WHERE ${search.sql} AND published AND end_date >= current_date - 2
+         LIMIT ${MAX_CANDIDATE_COUNT}
+       ) e
+       JOIN hall h ON h.id = e.hall_id
+       WHERE ${IS_CURRENT_OR_UPCOMING}
+       ORDER BY ${getRankingSql('e')} LIMIT ${MAX_RESULT_COUNT}`,
+      search.terms,
+    );
+  }
+
+  findArtists(query: string): Promise<Artist[]> {
+    const search = createSearchCondition('search_text', query);
+    return this.database.query(
+      `SELECT ${ARTIST_COLUMNS}
+       FROM (SELECT * FROM artist WHERE ${search.sql} LIMIT ${MAX_CANDIDATE_COUNT}) a
+       ORDER BY ${getRankingSql('a')} LIMIT ${MAX_RESULT_COUNT}`,
+      search.terms,
+    );
+  }
+
+  findHalls(query: string): Promise<PlacedHall[]> {
+    const search = createSearchCondition('search_text', query);
+    return this.database.query(
+      `SELECT ${HALL_COLUMNS}
+       FROM (
+         SELECT * FROM hall WHERE ${search.sql} AND lat IS NOT NULL LIMIT ${MAX_CANDIDATE_COUNT}
+       ) h
+       ORDER BY ${getRankingSql('h')} LIMIT ${MAX_RESULT_COUNT}`,
+      search.terms,
+    );
+  }
+}
