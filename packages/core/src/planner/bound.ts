@@ -39,9 +39,10 @@ export function createRelaxationCache(problem: Problem): (stopMask: number) => R
     for (const stop of allStopsByVisitLength) {
       if (!(stopMask & stop.bit)) continue;
       earliestCompletion = Math.max(earliestCompletion, stop.earliestStart + stop.visitMinutes);
-      const leg = legs[costs.length];
       totalWeight += stop.weight;
       totalMinutes = minutes + stop.visitMinutes;
+      // There is one leg fewer than stops, so the longest visit has none.
+      const leg = legs[costs.length];
       if (!leg) break;
       minutes += leg.legMinutes + stop.visitMinutes;
       meters += leg.legMeters;
@@ -75,8 +76,9 @@ export function getBestPossibleScore(state: RouteState, relaxation: Relaxation):
     if (!cost || stop === state.stop) continue;
     if (stop.weight === MUST_SEE_WEIGHT) mustSeeCount++;
     let visitEnd = state.time + cost.minutes;
-    if (pendingBreak && visitEnd > pendingBreak.latestStart)
+    if (pendingBreak && visitEnd > pendingBreak.latestStart) {
       visitEnd += pendingBreak.durationMinutes;
+    }
     if (visitEnd > stop.deadline) continue;
     visitCount++;
     time = visitEnd;

@@ -1,9 +1,9 @@
-import type { Problem, Stop } from './problem';
+import type { Edge, Problem, Stop } from './problem';
 import { isBetterScore, type RouteState, simulateOrder } from './simulation';
 
 function getNearestNeighborOrder(problem: Problem): Stop[] {
   const order: Stop[] = [];
-  let edge = problem.start.edgesByDistance[0];
+  let edge: Edge | undefined = problem.start.edgesByDistance[0];
   while (edge) {
     order.push(edge.stop);
     edge = edge.stop.edgesByDistance.find(({ stop }) => !order.includes(stop));

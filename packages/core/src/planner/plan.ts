@@ -60,6 +60,12 @@ function createRoutePlan(
   };
 }
 
+/** The state after the last visit that precedes `stop` in input order. */
+function getStateBefore(state: RouteState, stop: Stop): RouteState {
+  const precedesStop = state.stop !== null && state.stop.index < stop.index;
+  return precedesStop || !state.previous ? state : getStateBefore(state.previous, stop);
+}
+
 function getUnscheduledStops(
   date: string,
   exhibitions: readonly PlannerExhibition[],
@@ -113,10 +119,4 @@ export function scheduleRoute(
     getStateBefore(route, stop),
   );
   return createRoutePlan(problem, route, unscheduledStops);
-}
-
-/** The state after the last visit that precedes `stop` in input order. */
-function getStateBefore(state: RouteState, stop: Stop): RouteState {
-  const precedesStop = state.stop !== null && state.stop.index < stop.index;
-  return precedesStop || !state.previous ? state : getStateBefore(state.previous, stop);
 }
