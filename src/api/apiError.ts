@@ -60,3 +60,9 @@ export function toApiError(error: unknown): ApiError {
   const isTimeout = error.code === 'ECONNABORTED' || error.code === 'ETIMEDOUT';
   return isTimeout ? new ApiError('timeout', TIMEOUT_MESSAGE) : createNetworkError();
 }
+
+/** The server's message for `field`, or the general message when the error is not about it. */
+export function getFieldMessage(error: unknown, field: string): string {
+  const { fieldErrors, message } = toApiError(error);
+  return fieldErrors[field] ?? message;
+}
