@@ -1,3 +1,4 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
 import Toast from 'react-native-toast-message';
 
 import type { User } from '../../src/api/types';
@@ -53,7 +54,7 @@ export function createTestPhone(storedItems = new Map<string, string>()) {
     storedItems,
     toastMessages: recordToasts(),
     getStore: () => store,
-    dispatch: ((action: never) => store.dispatch(action)) as AppDispatch,
+    dispatch: ((action: UnknownAction) => store.dispatch(action)) as AppDispatch,
     select: <Value>(selectValue: (state: RootState) => Value) => selectValue(store.getState()),
     /** Kills the running app, if any, and starts a new one on the same device. */
     launchApp: async () => {

@@ -7,7 +7,7 @@ import {
 } from '@reduxjs/toolkit';
 
 import { baseApi, type ApiContext } from '../api/baseApi';
-import { createApiClient, type ApiClient } from '../api/client';
+import { createApiClient, type ApiClient, type ApiRequest } from '../api/client';
 import type { Services } from '../services/services';
 import { createListeners } from './listeners';
 import { createPersistence, type Persistence } from './persistence/persistence';
@@ -42,7 +42,7 @@ export function createAppStore(services: StoreServices): AppStore {
   const context: StoreContext = {
     services,
     apiClient: createApiClient(services.apiBaseUrl),
-    sendRequest: (request) => store.dispatch(sendRequest(request)),
+    sendRequest: <Body>(request: ApiRequest) => store.dispatch(sendRequest<Body>(request)),
     persistence: createPersistence(services.storage, services.tokenStorage),
     taskRunner: createTaskRunner(),
     flushTimer: createRetryTimer(),

@@ -26,7 +26,8 @@ export const accountHandlers = {
   'GET /me/export': (request) => ({
     exportedAt: request.database.createTimestamp(),
     user: request.account.user,
-    savedExhibitions: listSaves(request),
+    pushToken: request.account.pushToken,
+    saved: listSaves(request),
     follows: listFollows(request),
     routes: listRoutes(request),
     feed: listFeed(request),

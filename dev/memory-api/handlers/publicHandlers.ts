@@ -93,7 +93,9 @@ export const publicHandlers = {
   'GET /search': ({ database, query }) => {
     const isMatch = (text: string) => matchesSearchQuery(text, query.q ?? '');
     return {
-      exhibitions: listCurrentAndUpcoming(database).filter(({ title }) => isMatch(title)),
+      exhibitions: listCurrentAndUpcoming(database).filter(({ title, hall, artists }) =>
+        isMatch([title, hall.name, ...artists.map(({ name }) => name)].join(' ')),
+      ),
       artists: [...database.artists.values()].filter(({ name }) => isMatch(name)),
       halls: [...database.halls.values()].filter(isPlaced).filter(({ name }) => isMatch(name)),
     };
