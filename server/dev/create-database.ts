@@ -1,4 +1,5 @@
 import { Client, DatabaseError, escapeIdentifier } from 'pg';
+
 import { ConfigError } from '../src/config/config';
 
 const CONNECTION_TIMEOUT_MS = 5_000;

@@ -6,7 +6,7 @@ import { SmtpMailSender } from '../src/mail/smtp-mail-sender';
 import { WebhookPushSender } from '../src/push/webhook-push-sender';
 import { createDatabaseIfMissing } from './create-database';
 import { devEnvironment, readInboxPort, readSeedMode, type SeedMode } from './environment';
-import { startInbox, type Inbox } from './inbox/inbox';
+import { type Inbox, startInbox } from './inbox/inbox';
 import type { InboxMessage } from './inbox/smtp-receiver';
 import { EDITOR_EMAIL, VISITOR_EMAIL } from './seed/demo-visitor';
 import { seedDatabaseIfEmpty } from './seed/seed-database';

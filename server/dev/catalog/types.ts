@@ -1,4 +1,5 @@
 import type { Hours, WeeklyHours } from '@hallway/core';
+
 import type { ArtistName } from './artists';
 
 /** Days from the hall's local date at the time of seeding; negative values are in the past. */

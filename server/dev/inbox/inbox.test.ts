@@ -1,9 +1,10 @@
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
+
 import { loadConfig } from '../../src/config/config';
 import { SmtpMailSender } from '../../src/mail/smtp-mail-sender';
 import { WebhookPushSender } from '../../src/push/webhook-push-sender';
 import { TEST_ENVIRONMENT } from '../../test/support/test-application';
-import { startInbox, type Inbox } from './inbox';
+import { type Inbox, startInbox } from './inbox';
 
 const PUSH = { token: 'phone', title: 'New', body: 'Slow Orbit', exhibitionId: 'exhibition' };
 

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { createServer } from 'node:http';
 import { promisify } from 'node:util';
+
 import cors from 'cors';
 import express, { type Express } from 'express';
+
 import type { PushMessage } from '../../src/push/push-sender';
 import { listenOnLoopback } from './listen';
 import { createSmtpReceiver, type InboxMessage } from './smtp-receiver';

@@ -7,6 +7,7 @@ import {
   WEEKDAYS,
 } from '@hallway/core';
 import { describe, expect, it } from 'vitest';
+
 import { DEMO_DISTRICTS } from '../catalog/districts';
 import { buildExhibitionInput, buildHallInput } from './catalog-inputs';
 import { ROUTES, SAVED_TITLES } from './demo-visitor';

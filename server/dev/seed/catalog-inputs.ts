@@ -1,4 +1,5 @@
 import { addDays } from '@hallway/core';
+
 import type { DemoDistrict, DemoExhibition, DemoHall } from '../catalog/types';
 
 const DISTRICT_ZOOM = 14.5;

@@ -1,4 +1,5 @@
 import { beforeAll, describe, expect, it } from 'vitest';
+
 import { SessionsService } from '../../src/auth/sessions.service';
 import type { Route } from '../../src/routes/dto/route.dto';
 import { UsersService } from '../../src/users/users.service';

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+
 import { addDays, DEFAULT_VISIT_MINUTES } from '@hallway/core';
+
 import { SessionsService } from '../../src/auth/sessions.service';
 import { validateInput } from '../../src/common/validation';
 import { FollowsService } from '../../src/follows/follows.service';
