@@ -1,0 +1,122 @@
+import { GENERIC_WORDS, isCjkText, type Token } from './address-tokens';
+import { areInSameCity, containsEntry } from './area-path';
+import {
+  areOverlapping,
+  coversIndex,
+  isLocatedMatch,
+  type LocatedMatch,
+  type NameMatch,
+} from './phrases';
+
+interface Candidate {
+  match: LocatedMatch;
+  tokens: Token[];
+  /** The other names in the address that agree with the match: its areas and its city's parts. */
+  relatedMatches: NameMatch[];
+}
+
+function createCandidate(match: LocatedMatch, tokens: Token[], matches: NameMatch[]): Candidate {
+  const relatedMatches = matches.filter(
+    (other) =>
+      !areOverlapping(other, match) &&
+      (containsEntry(other.entry, match.entry) || areInSameCity(other.entry, match.entry)),
+  );
+  return { match, tokens, relatedMatches };
+}
+
+function getUnexplainedTokens({ tokens, relatedMatches }: Candidate, start: number, end?: number) {
+  return tokens
+    .slice(start, end)
+    .filter(
+      (token, offset) =>
+        !token.isNumber && !relatedMatches.some((other) => coversIndex(other, start + offset)),
+    );
+}
+
+/** False for the Rome of "Rue de Rome", which continues another name. */
+function startsWesternName({ match, tokens, relatedMatches }: Candidate): boolean {
+  if (isCjkText(match.key)) return false;
+
+  const previous = tokens[match.startIndex - 1];
+  const secondPrevious = tokens[match.startIndex - 2];
+  if (!previous || previous.segmentIndex !== tokens[match.startIndex]?.segmentIndex) return true;
+
+  const followsStreet = GENERIC_WORDS.has(previous.text) && secondPrevious?.isNumber === false;
+  const followsDutchPostcode = /^\d{4} [a-z]{2}$/.test(`${secondPrevious?.text} ${previous.text}`);
+  const followsRelatedName = relatedMatches.some((other) => other.endIndex === match.startIndex);
+  return previous.isNumber || followsStreet || followsDutchPostcode || followsRelatedName;
+}
+
+/** Korean and Japanese order: only its own areas precede the name. */
+function leadsAddress(candidate: Candidate): boolean {
+  const { match, relatedMatches } = candidate;
+  const usesLeadingOrder =
+    isCjkText(match.key) ||
+    (match.entry.kind === 'district' &&
+      relatedMatches.some((other) => other.endIndex === match.startIndex));
+  return usesLeadingOrder && getUnexplainedTokens(candidate, 0, match.startIndex).length === 0;
+}
+
+/** Western order: only its own areas and a postcode follow the name. */
+function endsAddress(candidate: Candidate): boolean {
+  return (
+    startsWesternName(candidate) &&
+    getUnexplainedTokens(candidate, candidate.match.endIndex).length === 0
+  );
+}
+
+/** With the country named, an unknown county or province code may follow the name. */
+function precedesItsCountry(candidate: Candidate): boolean {
+  const { match, tokens, relatedMatches } = candidate;
+  const isCountyOrCode = (token: Token) =>
+    token.segmentIndex !== tokens[match.startIndex]?.segmentIndex ||
+    (token.text.length === 2 && !GENERIC_WORDS.has(token.text));
+  return (
+    startsWesternName(candidate) &&
+    relatedMatches.some((other) => other.entry.kind === 'country') &&
+    getUnexplainedTokens(candidate, match.endIndex).every(isCountyOrCode)
+  );
+}
+
+/** True for the town of Texas in Australia, unless the address also names Queensland. */
+function isNamesakeOfRegion({ match, relatedMatches }: Candidate, matches: NameMatch[]): boolean {
+  if (match.entry.isMajor || relatedMatches.some((other) => other.entry.kind === 'region')) {
+    return false;
+  }
+  return matches.some(
+    (other) =>
+      !isLocatedMatch(other) && other.key === match.key && !containsEntry(other.entry, match.entry),
+  );
+}
+
+/** True for Seoul's Jung-gu in an address that names Busan. */
+function isPartOfAnotherCity({ match }: Candidate, matches: NameMatch[]): boolean {
+  const cityMatches = matches.filter(
+    (other) => other.entry.kind === 'city' && other.entry.isMajor && !areOverlapping(other, match),
+  );
+  return (
+    match.entry.kind !== 'city' &&
+    cityMatches.length > 0 &&
+    !cityMatches.some((city) => containsEntry(city.entry, match.entry))
+  );
+}
+
+/**
+ * An anchor is an exact name whose position in the address determines the city. Every result lies
+ * in the city of an anchor, which is what rules out namesakes.
+ */
+export function findAnchors(tokens: Token[], matches: NameMatch[]): LocatedMatch[] {
+  const exactMatches = matches.filter((match) => match.similarity === 1);
+  const candidates = exactMatches
+    .filter(isLocatedMatch)
+    .map((match) => createCandidate(match, tokens, exactMatches))
+    .filter((candidate) => !isNamesakeOfRegion(candidate, exactMatches))
+    .filter((candidate) => !isPartOfAnotherCity(candidate, exactMatches));
+
+  const anchors = candidates.filter(
+    (candidate) => leadsAddress(candidate) || endsAddress(candidate),
+  );
+  return (anchors.length > 0 ? anchors : candidates.filter(precedesItsCountry)).map(
+    (candidate) => candidate.match,
+  );
+}
