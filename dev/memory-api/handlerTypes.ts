@@ -21,7 +21,7 @@ type ResponseBody<Operation> = Operation extends {
   responses: { 200: JsonContent<infer Body> } | { 201: JsonContent<infer Body> };
 }
   ? Body
-  : void;
+  : unknown;
 
 export interface PublicRequest<Body = unknown> {
   database: Database;

@@ -5,7 +5,7 @@ import { registerServer, type ServerResult } from './adapter';
 import { createDatabase } from './database';
 import { findOrThrow, HttpError } from './httpError';
 import { createRequestRules, type RequestMatcher } from './requestRules';
-import { createErrorResponse, routeRequest, type HttpRequest } from './router';
+import { createErrorResponse, type HttpRequest, routeRequest } from './router';
 import { createSeeding } from './seeding';
 
 /** The server processes a request whose fault is `lostResponse`, and no other faulty one. */

@@ -6,7 +6,7 @@ import type { ToastContent } from '../../src/lib/toast';
 import type { KeyValueStorage } from '../../src/services/services';
 import { startSession } from '../../src/store/session/sessionThunks';
 import { startStore } from '../../src/store/startStore';
-import { createAppStore, type AppDispatch, type RootState } from '../../src/store/store';
+import { type AppDispatch, createAppStore, type RootState } from '../../src/store/store';
 import { createFakeDevice } from '../fakes/fakeDevice';
 import { createMemoryStorage } from '../fakes/fakeStorage';
 import { createMemoryApi } from '../memory-api/memoryApi';

@@ -3,7 +3,7 @@ import type { GetResponse, PostBody, User, UserPatch } from './types';
 
 export const accountApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
-    requestCode: build.mutation<void, PostBody<'/auth/code'>>({
+    requestCode: build.mutation<unknown, PostBody<'/auth/code'>>({
       query: (body) => ({ method: 'POST', path: '/auth/code', body }),
     }),
     updateProfile: build.mutation<User, UserPatch>({

@@ -1,4 +1,4 @@
-import { isAxiosError, type AxiosResponse } from 'axios';
+import { type AxiosResponse, isAxiosError } from 'axios';
 import * as v from 'valibot';
 
 export type ApiErrorKind = 'network' | 'timeout' | 'http' | 'unexpected';
@@ -48,7 +48,9 @@ function createHttpError({ status, data }: AxiosResponse<unknown>): ApiError {
   if (!body.success || (status >= 500 && status !== 503)) {
     return new ApiError('http', status >= 500 ? SERVER_MESSAGE : UNEXPECTED_MESSAGE, status);
   }
-  return new ApiError('http', body.output.message, status, body.output.fieldErrors);
+  const { message, fieldErrors } = body.output;
+  // A validation error's own message lists the API's field names, which users do not know.
+  return new ApiError('http', Object.values(fieldErrors)[0] ?? message, status, fieldErrors);
 }
 
 export function toApiError(error: unknown): ApiError {

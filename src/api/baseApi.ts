@@ -1,6 +1,6 @@
-import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
+import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
 
-import { toApiError, type ApiError } from './apiError';
+import { type ApiError, toApiError } from './apiError';
 import type { ApiRequest } from './client';
 
 /** What the base query needs from the store's thunk extra argument. */

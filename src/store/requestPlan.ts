@@ -1,11 +1,11 @@
-import { planRoute, type DayOptions } from '@hallway/core';
+import { type DayOptions, planRoute } from '@hallway/core';
 
 import type { Exhibition, RoutePlan } from '../api/types';
-import { getPlanRequest } from './userData/routes';
 import { selectIsOffline } from './connectivity/connectivitySlice';
 import { sendRequest } from './sendRequest';
 import { selectIsSignedIn } from './session/sessionSlice';
 import type { AppThunk } from './store';
+import { getPlanRequest } from './userData/routes';
 
 export const PLAN_TIMEOUT_MS = 300;
 

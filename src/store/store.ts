@@ -6,8 +6,8 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 
-import { baseApi, type ApiContext } from '../api/baseApi';
-import { createApiClient, type ApiClient, type ApiRequest } from '../api/client';
+import { type ApiContext, baseApi } from '../api/baseApi';
+import { type ApiClient, type ApiRequest, createApiClient } from '../api/client';
 import type { Services } from '../services/services';
 import { createListeners } from './listeners';
 import { createPersistence, type Persistence } from './persistence/persistence';

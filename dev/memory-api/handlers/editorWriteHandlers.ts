@@ -56,15 +56,15 @@ function storeHall(database: Database, hall: Hall): Hall {
 
 function storeExhibition(database: Database, row: ExhibitionRow): EditorExhibition {
   const hall = database.halls.get(row.hallId);
+  const coordinatesMessage = hall && row.published ? validateHallForPublishing(hall) : null;
   const hasKnownArtists = row.artistIds.every((id) => database.artists.has(id));
   assertValidFields({
-    hallId: hall ? null : 'Choose an existing hall',
+    hallId: hall ? coordinatesMessage : 'Choose an existing hall',
     artistIds: hasKnownArtists ? validateArtistIds(row.artistIds) : 'Choose existing artists',
     endDate: validateEndDate(row.startDate, row.endDate),
     hoursOverride: row.hoursOverride && validateWeeklyHours(row.hoursOverride),
     posterUrl: row.posterUrl && validatePosterUrl(row.posterUrl),
     bookingUrl: row.bookingUrl && validateWebUrl(row.bookingUrl),
-    published: hall && row.published ? validateHallForPublishing(hall) : null,
   });
   const publishedAt = row.publishedAt ?? (row.published ? database.createTimestamp() : null);
   const storedRow = storeRow(database, database.exhibitions, { ...row, publishedAt });

@@ -1,9 +1,9 @@
 import {
+  type Coordinates,
   getDistanceMeters,
   isInBounds,
   NEARBY_RADIUS_METERS,
   SIGN_IN_CODE_LENGTH,
-  type Coordinates,
 } from '@hallway/core';
 
 import { matchesSearchQuery } from '../../../src/lib/searchText';

@@ -10,7 +10,7 @@ import {
 } from '../../../dev/memory-api/factories';
 import { advanceTime, launchSignedIn, type TestPhone } from '../../../dev/testing/testPhone';
 import { catalogApi } from '../../api/catalogApi';
-import { ServicesContext, type Services } from '../../services/services';
+import { type Services, ServicesContext } from '../../services/services';
 import { followTarget, saveExhibition } from '../userData/writeThunks';
 import { useArtist, useExhibition, useHall, useSearch } from './hooks';
 import { MAX_RECENTLY_VIEWED } from './recentlyViewedSlice';

@@ -1,7 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useMemo } from 'react';
 
-import { toApiError, type ApiError } from '../../api/apiError';
+import { type ApiError, toApiError } from '../../api/apiError';
 import {
   useGetArtistQuery,
   useGetExhibitionQuery,
@@ -15,9 +15,9 @@ import { useAppSelector } from '../hooks';
 import {
   findOfflineArtist,
   findOfflineHall,
+  type OfflineCatalog,
   searchOfflineCatalog,
   selectOfflineCatalog,
-  type OfflineCatalog,
 } from './offlineCatalog';
 import { selectCachedExhibition } from './selectors';
 

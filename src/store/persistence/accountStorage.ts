@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import type { KeyValueStorage } from '../../services/services';
 import { EMPTY_USER_RECORDS, type UserRecords } from '../userData/applyWrite';
 import type { PendingWrite } from '../userData/writes';
-import { walkSchema, type Walk } from '../walk/walkSchema';
+import { type Walk, walkSchema } from '../walk/walkSchema';
 import { createQueueStorage } from './queueStorage';
 import { feedItemSchema, followSchema, routeSchema, savedExhibitionSchema } from './recordSchemas';
 import { createRowStorage } from './rows';

@@ -4,8 +4,8 @@ import type { KeyValueStorage } from '../../services/services';
 import type { RecentlyViewed } from '../catalog/recentlyViewedSlice';
 import {
   DEFAULT_PREFERENCES,
-  preferencesSchema,
   type Preferences,
+  preferencesSchema,
 } from '../preferences/preferencesSlice';
 import {
   artistDetailSchema,

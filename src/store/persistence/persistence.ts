@@ -3,10 +3,10 @@ import { showToast } from '../../lib/toast';
 import type { KeyValueStorage, TokenStorage } from '../../services/services';
 import type { RootState } from '../store';
 import {
-  createAccountStorage,
-  EMPTY_CACHE,
   type AccountState,
   type AccountStorage,
+  createAccountStorage,
+  EMPTY_CACHE,
 } from './accountStorage';
 import { createDeviceStorage, type DeviceState } from './deviceStorage';
 import { createSessionStorage } from './sessionStorage';
@@ -69,7 +69,11 @@ function createOperationQueue() {
     return runInOrder(async () => {
       let hasFailed = false;
       for (const step of getSteps()) {
-        await step().catch(() => (hasFailed = true));
+        try {
+          await step();
+        } catch {
+          hasFailed = true;
+        }
       }
       if (hasFailed && !isFailing) showToast({ message: STORAGE_WRITE_MESSAGE, isError: true });
       isFailing = hasFailed;

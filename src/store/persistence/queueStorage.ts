@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 
 import type { KeyValueStorage } from '../../services/services';
-import { writeSchema, type PendingWrite } from '../userData/writes';
-import { readRow, writeRow, type RowResult } from './rows';
+import { type PendingWrite, writeSchema } from '../userData/writes';
+import { readRow, type RowResult, writeRow } from './rows';
 
 /** An index that is unreadable is left as it is, and the queue continues in the next slot. */
 const INDEX_SLOT_COUNT = 4;

@@ -1,4 +1,4 @@
-import { scheduleRoute, type DayOptions } from '@hallway/core';
+import { type DayOptions, scheduleRoute } from '@hallway/core';
 
 import type { Exhibition, Route } from '../../api/types';
 

@@ -4,15 +4,15 @@ import type { Fault } from '../../../dev/memory-api/memoryApi';
 import {
   createSyncModel,
   INVALID_INDEX,
+  type ModelView,
   seedCatalog,
   WRITE_KINDS,
-  type ModelView,
 } from '../../../dev/testing/syncModel';
 import {
   advanceTime,
   createTestPhone,
-  VISITOR_EMAIL,
   type TestPhone,
+  VISITOR_EMAIL,
 } from '../../../dev/testing/testPhone';
 import type { FeedItem, Follow, Route, SavedExhibition } from '../../api/types';
 import { selectUser } from '../session/sessionSlice';
@@ -156,8 +156,10 @@ async function checkSequence(steps: Step[]): Promise<void> {
     const { model, runStep, recover, isVisitor, isShowingLists } = createSimulation(phone);
 
     for (const step of steps) {
+      const wasShowingLists = isShowingLists();
       await runStep(step);
       await advanceTime();
+      if (wasShowingLists && isVisitor()) expect(isShowingLists()).toBe(true);
       if (isShowingLists()) expect(getAppView(phone)).toEqual(model.getView());
       if (!isVisitor()) expect(getAppView(phone)).toEqual({});
     }

@@ -4,8 +4,15 @@ import { dayOptionsSchema } from '../persistence/recordSchemas';
 
 const finishedStopSchema = v.object({
   exhibitionId: v.string(),
-  outcome: v.picklist(['completed', 'skipped']),
+  /** `dropped` is a stop that a new plan left out, or that remained when the walk was cut short. */
+  outcome: v.picklist(['completed', 'skipped', 'dropped']),
   finishedAt: v.string(),
+});
+
+const checkpointSchema = v.object({
+  point: v.object({ lat: v.number(), lng: v.number(), label: v.string() }),
+  /** `HH:mm` in the halls' time zone. */
+  time: v.string(),
 });
 
 export const walkSchema = v.object({
@@ -13,14 +20,19 @@ export const walkSchema = v.object({
   routeId: v.nullable(v.string()),
   routeName: v.string(),
   startedAt: v.string(),
-  /** The options of the latest plan. */
+  /** The route's options. `breakOptions` becomes null once the break is over. */
   options: dayOptionsSchema,
+  /** Where the visitor was last known to be, and since when. */
+  checkpoint: checkpointSchema,
   /** In visiting order. */
   remainingExhibitionIds: v.array(v.string()),
-  /** By exhibition ID. A finished stop keeps the times that were planned when it finished. */
+  /** The times of the latest plan, by exhibition ID. */
   plannedTimes: v.record(v.string(), v.object({ arrive: v.string(), departureTime: v.string() })),
+  /** The break precedes the walk to this stop. Null when no break is scheduled. */
+  exhibitionIdAfterBreak: v.nullable(v.string()),
   finishedStops: v.array(finishedStopSchema),
 });
 
 export type Walk = v.InferOutput<typeof walkSchema>;
 export type FinishedStop = v.InferOutput<typeof finishedStopSchema>;
+export type Checkpoint = v.InferOutput<typeof checkpointSchema>;

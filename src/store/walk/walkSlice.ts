@@ -1,51 +1,80 @@
-import type { DayOptions, RoutePlan } from '@hallway/core';
+import type { RoutePlan } from '@hallway/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { sessionEnded, sessionStarted } from '../session/sessionActions';
-import type { FinishedStop, Walk } from './walkSchema';
+import type { Checkpoint, FinishedStop, Walk } from './walkSchema';
 
-interface PlannedDay {
-  options: DayOptions;
-  plan: Pick<RoutePlan, 'stops'>;
+export interface WalkPlan {
+  plan: Pick<RoutePlan, 'stops' | 'scheduledBreak'>;
+  checkpoint: Checkpoint;
 }
 
-type WalkStart = PlannedDay & Pick<Walk, 'routeId' | 'routeName' | 'startedAt'>;
+type WalkStart = WalkPlan & Pick<Walk, 'routeId' | 'routeName' | 'startedAt' | 'options'>;
 
-function getSchedule({ options, plan }: PlannedDay) {
+function getSchedule({ stops, scheduledBreak }: WalkPlan['plan']) {
   return {
-    options,
-    remainingExhibitionIds: plan.stops.map((stop) => stop.exhibitionId),
+    remainingExhibitionIds: stops.map((stop) => stop.exhibitionId),
     plannedTimes: Object.fromEntries(
-      plan.stops.map(({ exhibitionId, arrive, departureTime }) => [
+      stops.map(({ exhibitionId, arrive, departureTime }) => [
         exhibitionId,
         { arrive, departureTime },
       ]),
     ),
+    exhibitionIdAfterBreak:
+      (scheduledBreak && stops[scheduledBreak.afterStopCount]?.exhibitionId) ?? null,
   };
+}
+
+function applyPlan(walk: Walk, plan: WalkPlan['plan'], timestamp: string): Walk {
+  const schedule = getSchedule(plan);
+  const droppedStops = walk.remainingExhibitionIds
+    .filter((exhibitionId) => !schedule.remainingExhibitionIds.includes(exhibitionId))
+    .map<FinishedStop>((exhibitionId) => ({
+      exhibitionId,
+      outcome: 'dropped',
+      finishedAt: timestamp,
+    }));
+  return { ...walk, ...schedule, finishedStops: [...walk.finishedStops, ...droppedStops] };
 }
 
 export const walkSlice = createSlice({
   name: 'walk',
   initialState: null as Walk | null,
   reducers: {
-    walkStarted: (_walk, { payload }: PayloadAction<WalkStart>) => {
-      const { routeId, routeName, startedAt } = payload;
-      return { routeId, routeName, startedAt, finishedStops: [], ...getSchedule(payload) };
-    },
-    walkStopFinished: (walk, { payload: stop }: PayloadAction<FinishedStop>) => {
+    walkStarted: (_walk, { payload: { plan, ...start } }: PayloadAction<WalkStart>): Walk => ({
+      ...start,
+      ...getSchedule(plan),
+      finishedStops: [],
+    }),
+    walkCheckpointRecorded: (walk, { payload: checkpoint }: PayloadAction<Checkpoint>) =>
+      walk && { ...walk, checkpoint },
+    walkStopFinished: (
+      walk,
+      { payload: { checkpoint, ...stop } }: PayloadAction<FinishedStop & Pick<Walk, 'checkpoint'>>,
+    ) => {
       if (!walk?.remainingExhibitionIds.includes(stop.exhibitionId)) return;
       walk.remainingExhibitionIds = walk.remainingExhibitionIds.filter(
         (exhibitionId) => exhibitionId !== stop.exhibitionId,
       );
       walk.finishedStops.push(stop);
+      walk.checkpoint = checkpoint;
     },
-    walkReplanned: (walk, { payload }: PayloadAction<PlannedDay>) => {
+    walkBreakEnded: (walk, { payload: checkpoint }: PayloadAction<Checkpoint>) => {
       if (!walk) return;
-      const schedule = getSchedule(payload);
-      walk.options = schedule.options;
-      walk.remainingExhibitionIds = schedule.remainingExhibitionIds;
-      walk.plannedTimes = { ...walk.plannedTimes, ...schedule.plannedTimes };
+      walk.options.breakOptions = null;
+      walk.exhibitionIdAfterBreak = null;
+      walk.checkpoint = checkpoint;
     },
+    walkReplanned: (walk, { payload }: PayloadAction<WalkPlan & { replannedAt: string }>) =>
+      walk && {
+        ...applyPlan(walk, payload.plan, payload.replannedAt),
+        checkpoint: payload.checkpoint,
+      },
+    walkFinishedEarly: (walk, { payload: finishedAt }: PayloadAction<string>) =>
+      walk && applyPlan(walk, { stops: [], scheduledBreak: null }, finishedAt),
+    /** Undoes later actions on the same walk. A walk that has ended stays ended. */
+    walkRestored: (walk, { payload: snapshot }: PayloadAction<Walk>) =>
+      walk?.startedAt === snapshot.startedAt ? snapshot : walk,
     walkEnded: () => null,
   },
   extraReducers: (builder) =>
@@ -57,5 +86,14 @@ export const walkSlice = createSlice({
   },
 });
 
-export const { walkStarted, walkStopFinished, walkReplanned, walkEnded } = walkSlice.actions;
+export const {
+  walkStarted,
+  walkCheckpointRecorded,
+  walkStopFinished,
+  walkBreakEnded,
+  walkReplanned,
+  walkFinishedEarly,
+  walkRestored,
+  walkEnded,
+} = walkSlice.actions;
 export const { selectWalk } = walkSlice.selectors;
