@@ -1,10 +1,10 @@
 import {
-  getAvailability,
-  scheduleRoute,
   type AvailabilityStatus,
   type DayOptions,
+  getAvailability,
   type PlannerExhibition,
   type RoutePlan,
+  scheduleRoute,
 } from '@hallway/core';
 
 import { formatCount } from './format';

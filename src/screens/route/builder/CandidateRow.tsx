@@ -1,0 +1,68 @@
+import { StyleSheet } from 'react-native';
+
+import { ExhibitionSummary } from '../../../components/exhibition/ExhibitionRow';
+import { StatusTags } from '../../../components/exhibition/StatusTags';
+import { Icon } from '../../../components/Icon';
+import { Tag, TagGroup } from '../../../components/Tag';
+import { Touchable } from '../../../components/Touchable';
+import { useLocalNow } from '../../../hooks/useNow';
+import type { Candidate } from './candidates';
+
+interface CandidateRowProps {
+  candidate: Candidate;
+  date: string;
+  optionLabels: string[];
+  isSelected: boolean;
+  isDisabled: boolean;
+  onPress: () => void;
+}
+
+export function CandidateRow({
+  candidate: { exhibition, isVisited },
+  date,
+  optionLabels,
+  isSelected,
+  isDisabled,
+  onPress,
+}: CandidateRowProps) {
+  const isDateOver = date < useLocalNow(exhibition.hall.timeZone).date;
+  const tags = isDateOver ? (
+    <TagGroup>
+      <Tag label="That day is over there" />
+    </TagGroup>
+  ) : (
+    <StatusTags exhibition={exhibition} date={date}>
+      {isVisited && <Tag label="Visited" />}
+      {optionLabels.map((label) => (
+        <Tag key={label} label={label} />
+      ))}
+    </StatusTags>
+  );
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isSelected}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <ExhibitionSummary
+        exhibition={exhibition}
+        subtitle={exhibition.hall.name}
+        tags={tags}
+        isMuted={isDisabled}
+      />
+      {!isDisabled && (
+        <Icon
+          name={isSelected ? 'check-circle' : 'circle-outline'}
+          size={26}
+          color={isSelected ? 'primary' : 'outline'}
+        />
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: 14 },
+});

@@ -1,0 +1,80 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Divider } from '../../../components/Card';
+import { IconButton } from '../../../components/IconButton';
+import { Tag } from '../../../components/Tag';
+import { Text } from '../../../components/Text';
+import { Title } from '../../../components/Title';
+import { formatDistance, formatDuration } from '../../../lib/format';
+import { Totals } from '../Totals';
+import { formatRouteTitle, getWalkingMinutes } from './routeText';
+import type { Itinerary } from './useItinerary';
+
+interface RouteSummaryProps {
+  itinerary: Itinerary;
+  overline: string | undefined;
+  /** Omitted, the order cannot be edited. */
+  onEditOrder: (() => void) | undefined;
+}
+
+export function RouteSummary({ itinerary, overline, onEditOrder }: RouteSummaryProps) {
+  const { options, plan } = itinerary;
+  const hasStops = plan.stops.length > 0;
+  const totals = [
+    { label: 'total', value: formatDuration(plan.totalMinutes) },
+    { label: 'walking', value: formatDuration(getWalkingMinutes(plan)) },
+    { label: 'distance', value: formatDistance(plan.totalMeters) },
+  ];
+  return (
+    <View style={styles.summary}>
+      <View>
+        {overline !== undefined && (
+          <Text variant="meta" color="primary">
+            {overline}
+          </Text>
+        )}
+        <View style={styles.heading}>
+          <Title variant="section" maxFontSizeMultiplier={1.4} style={styles.title}>
+            {formatRouteTitle(options, plan)}
+          </Title>
+          {hasStops && plan.isEstimated && <Tag label="Estimated" />}
+        </View>
+      </View>
+      {hasStops ? (
+        <View style={styles.totalsRow}>
+          <View style={styles.totals}>
+            <Totals totals={totals} />
+          </View>
+          {onEditOrder && (
+            <IconButton
+              variant="plain"
+              color="primary"
+              icon="swap-vertical"
+              label="Change order"
+              onPress={onEditOrder}
+            />
+          )}
+        </View>
+      ) : (
+        <Text color="textSecondary">
+          No stop fits this day. Try another date, an earlier start or shorter visits.
+        </Text>
+      )}
+      <Divider />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: 10, paddingTop: 2 },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 6,
+  },
+  title: { flexShrink: 1 },
+  totalsRow: { minHeight: 44, flexDirection: 'row', alignItems: 'center', marginRight: -2 },
+  totals: { flex: 1 },
+});

@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import type { Exhibition } from '../../../api/types';
+import { Poster } from '../../../components/poster/Poster';
+import { Tag } from '../../../components/Tag';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import type { StatusTag } from '../../../lib/statusTags';
+
+interface WalkStopRowProps {
+  exhibition: Exhibition;
+  tag: StatusTag;
+  isMuted: boolean;
+}
+
+export function WalkStopRow({ exhibition, tag, isMuted }: WalkStopRowProps) {
+  const navigation = useNavigation();
+  return (
+    <Touchable
+      onPress={() => navigation.navigate('Exhibition', { exhibitionId: exhibition.id })}
+      style={styles.row}
+    >
+      <Poster exhibition={exhibition} width={40} borderRadius={8} isMuted={isMuted} />
+      <View style={styles.body}>
+        <View style={styles.text}>
+          <Text variant="rowTitle" color={isMuted ? 'textMuted' : 'text'} numberOfLines={2}>
+            {exhibition.title}
+          </Text>
+          <Text variant="meta">{exhibition.hall.name}</Text>
+        </View>
+        <Tag {...tag} />
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 4 },
+  text: { flexGrow: 1, flexBasis: 140 },
+});

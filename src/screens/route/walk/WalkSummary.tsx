@@ -1,0 +1,100 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Exhibition } from '../../../api/types';
+import { Button } from '../../../components/Button';
+import { Divider } from '../../../components/Card';
+import { Text } from '../../../components/Text';
+import { Title } from '../../../components/Title';
+import { formatDate } from '../../../lib/dates';
+import { formatDistance, formatDuration } from '../../../lib/format';
+import type { StatusTag } from '../../../lib/statusTags';
+import { useAppDispatch } from '../../../store/hooks';
+import type { FinishedStop, Walk } from '../../../store/walk/walkSchema';
+import { walkEnded } from '../../../store/walk/walkSlice';
+import { MapPanelLayout } from '../MapPanelLayout';
+import { getRouteBounds } from '../routeGeometry';
+import { Totals } from '../Totals';
+import { useAnnouncement } from '../useAnnouncement';
+import { getDaySummary } from './daySummary';
+import { WalkHeader } from './WalkHeader';
+import { WalkStopRow } from './WalkStopRow';
+
+const PANEL_HEIGHT = 520;
+
+const OUTCOME_TAGS: Record<FinishedStop['outcome'], StatusTag> = {
+  completed: { label: 'Visited', tone: 'positive' },
+  skipped: { label: 'Skipped', tone: 'neutral' },
+  dropped: { label: 'Not reached', tone: 'neutral' },
+};
+
+interface WalkSummaryProps {
+  walk: Walk;
+  exhibitions: Exhibition[];
+}
+
+/** Leaving this screen in any way ends the walk. */
+export function WalkSummary({ walk, exhibitions }: WalkSummaryProps) {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const { stops, visited, totalMinutes, totalMeters } = getDaySummary(walk, exhibitions);
+  const { startPoint, date } = walk.options;
+  const isUnfinished = walk.remainingExhibitionIds.length > 0;
+  const title = isUnfinished || visited.length === 0 ? 'This walk has ended' : 'That was your day';
+  const visitedText = `${visited.length} of ${stops.length}`;
+  useAnnouncement(`${title}. ${visitedText} visited.`);
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => dispatch(walkEnded())),
+    [navigation, dispatch],
+  );
+
+  return (
+    <MapPanelLayout
+      map={{
+        startPoint,
+        stops: visited.map(({ hall }, index) => ({ hall, stopNumber: index + 1 })),
+        bounds: getRouteBounds([startPoint, ...exhibitions.map(({ hall }) => hall)]),
+      }}
+      defaultPanelHeight={PANEL_HEIGHT}
+      header={<WalkHeader />}
+      actions={
+        <Button
+          label="Done"
+          onPress={() => navigation.navigate('Tabs', undefined, { pop: true })}
+        />
+      }
+    >
+      <View style={styles.content}>
+        <View>
+          <Text variant="meta" color="primary">
+            {formatDate(date, 'long').toLowerCase()}
+          </Text>
+          <Title>{title}</Title>
+        </View>
+        {visited.length > 0 ? (
+          <Totals
+            totals={[
+              { label: 'visited', value: visitedText },
+              { label: 'total', value: formatDuration(totalMinutes) },
+              { label: 'est. distance', value: formatDistance(totalMeters) },
+            ]}
+          />
+        ) : (
+          <Text color="textSecondary">Nothing was marked as visited. Plan it for another day.</Text>
+        )}
+        <Divider />
+        {stops.map(({ exhibition, outcome }) => (
+          <WalkStopRow
+            key={exhibition.id}
+            exhibition={exhibition}
+            tag={OUTCOME_TAGS[outcome]}
+            isMuted={outcome !== 'completed'}
+          />
+        ))}
+      </View>
+    </MapPanelLayout>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: 12, paddingTop: 4 } });

@@ -1,0 +1,104 @@
+import { addDays } from '@hallway/core';
+import { memo, useEffect, useMemo, useRef } from 'react';
+import { ScrollView, useWindowDimensions } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { formatDate } from '../../lib/dates';
+import { RADII, SCREEN_MARGIN } from '../../theme/metrics';
+import { createStylesHook } from '../../theme/theme';
+
+const DAY_COUNT = 14;
+const CELL_WIDTH = 56;
+const CELL_GAP = 6;
+const MAX_FONT_SCALE = 1.3;
+
+interface DateStripProps {
+  today: string;
+  selectedDate: string;
+  onSelect: (date: string) => void;
+}
+
+/** The next two weeks, followed by `selectedDate` when that is later. */
+export function DateStrip({ today, selectedDate, onSelect }: DateStripProps) {
+  const styles = useStyles();
+  const { width } = useWindowDimensions();
+  const isMotionReduced = useReducedMotion();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const upcomingDates = useMemo(
+    () => Array.from({ length: DAY_COUNT }, (_, index) => addDays(today, index)),
+    [today],
+  );
+  const dates = [...new Set([...upcomingDates, selectedDate])];
+  const selectedIndex = dates.indexOf(selectedDate);
+
+  useEffect(() => {
+    const cellCenter = SCREEN_MARGIN + selectedIndex * (CELL_WIDTH + CELL_GAP) + CELL_WIDTH / 2;
+    const x = Math.max(0, cellCenter - width / 2);
+    scrollViewRef.current?.scrollTo({ x, animated: !isMotionReduced });
+  }, [selectedIndex, width, isMotionReduced]);
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      horizontal
+      role="radiogroup"
+      aria-label="Date"
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.content}
+    >
+      {dates.map((date) => (
+        <DateCell
+          key={date}
+          date={date}
+          isToday={date === today}
+          isSelected={date === selectedDate}
+          onSelect={onSelect}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+interface DateCellProps extends Pick<DateStripProps, 'onSelect'> {
+  date: string;
+  isToday: boolean;
+  isSelected: boolean;
+}
+
+const DateCell = memo(function DateCell({ date, isToday, isSelected, onSelect }: DateCellProps) {
+  const styles = useStyles();
+  const color = isSelected ? 'onPrimary' : 'text';
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={`${isToday ? 'Today, ' : ''}${formatDate(date, 'long')}`}
+      onPress={() => onSelect(date)}
+      style={[styles.cell, isSelected && styles.selectedCell]}
+    >
+      <Text variant="meta" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {isToday ? 'today' : formatDate(date, 'weekday').toLowerCase()}
+      </Text>
+      <Text variant="section" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {formatDate(date, 'dayOfMonth')}
+      </Text>
+    </Touchable>
+  );
+});
+
+const useStyles = createStylesHook((colors) => ({
+  strip: { flexGrow: 0, flexShrink: 0 },
+  content: { gap: CELL_GAP, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 6 },
+  cell: {
+    width: CELL_WIDTH,
+    alignItems: 'center',
+    paddingTop: 8,
+    paddingBottom: 6,
+    borderRadius: RADII.medium,
+    backgroundColor: colors.surface,
+  },
+  selectedCell: { backgroundColor: colors.primary },
+}));
