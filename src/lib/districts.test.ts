@@ -1,4 +1,4 @@
-import { rankDistricts } from './districts';
+import { findTimeZoneCityCenter, rankDistricts } from './districts';
 
 const hannam = { city: 'Seoul', centerLat: 37.53, centerLng: 127, exhibitionCount: 3 };
 const samcheong = { city: 'Seoul', centerLat: 37.58, centerLng: 126.98, exhibitionCount: 9 };
@@ -19,4 +19,11 @@ test('orders the districts of a city by exhibitionCount, not by distance', () =>
   const [seoul] = rankDistricts(districts, { lat: 37.53, lng: 127 });
 
   expect(seoul?.districts).toEqual([samcheong, hannam]);
+});
+
+test.each([
+  ['America/New_York', { lat: 40.75, lng: -74 }],
+  ['Europe/Paris', null],
+])('finds the city of the time zone %s', (timeZone, expected) => {
+  expect(findTimeZoneCityCenter(districts, timeZone)).toEqual(expected);
 });

@@ -1,4 +1,4 @@
-import { getDistanceMeters, type Coordinates } from '@hallway/core';
+import { type Coordinates, getDistanceMeters } from '@hallway/core';
 
 interface RankableDistrict {
   city: string;
@@ -32,4 +32,13 @@ export function rankDistricts<District extends RankableDistrict>(
     city,
     districts: busiestFirst.filter((district) => district.city === city),
   }));
+}
+
+/** The center of a district in the city that names `timeZone`: New York for America/New_York. */
+export function findTimeZoneCityCenter(
+  districts: readonly RankableDistrict[],
+  timeZone: string,
+): Coordinates | null {
+  const district = districts.find(({ city }) => timeZone.endsWith(`/${city.replaceAll(' ', '_')}`));
+  return district ? getDistrictCenter(district) : null;
 }

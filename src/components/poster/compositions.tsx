@@ -1,4 +1,4 @@
-import { Circle, Path, Rect } from 'react-native-svg';
+import { Circle, Path } from 'react-native-svg';
 
 import type { ArtworkPalette } from '../../theme/artworkPalettes';
 
@@ -126,7 +126,7 @@ export function Vessel({ main, ink, accent }: ArtworkPalette) {
   return (
     <>
       <Circle cx={55} cy={39} r={15} fill={accent} />
-      <Rect y={72} width={80} height={28} fill={main} />
+      <Path d="M0 72h80v28H0z" fill={main} />
       <Path
         d="M28 25h16c-4 9 -3 14 4 20c11 10 7 27 -2 35H26c-9 -8 -13 -25 -2 -35c7 -6 8 -11 4 -20z"
         fill={ink}
@@ -143,7 +143,7 @@ export function Rays({ main, ink, accent }: ArtworkPalette) {
         fill={main}
       />
       <Circle cx={40} cy={68} r={15} fill={accent} />
-      <Rect y={68} width={80} height={32} fill={ink} />
+      <Path d="M0 68h80v32H0z" fill={ink} />
     </>
   );
 }
@@ -151,10 +151,8 @@ export function Rays({ main, ink, accent }: ArtworkPalette) {
 export function Columns({ main, ink, accent }: ArtworkPalette) {
   return (
     <>
-      <Rect x={10} y={30} width={12} height={52} rx={6} fill={main} />
-      <Rect x={26} y={14} width={12} height={50} rx={6} fill={ink} />
-      <Rect x={42} y={42} width={12} height={46} rx={6} fill={main} />
-      <Rect x={58} y={22} width={12} height={50} rx={6} fill={ink} />
+      <Path d="M16 36v40M48 48v34" stroke={main} strokeWidth={12} strokeLinecap="round" />
+      <Path d="M32 20v38M64 28v38" stroke={ink} strokeWidth={12} strokeLinecap="round" />
       <Circle cx={48} cy={32} r={6} fill={accent} />
       <Circle cx={32} cy={74} r={6} fill={accent} />
     </>
@@ -164,7 +162,7 @@ export function Columns({ main, ink, accent }: ArtworkPalette) {
 export function Eclipse({ main, ink, accent }: ArtworkPalette) {
   return (
     <>
-      <Rect x={40} width={40} height={100} fill={main} />
+      <Path d="M40 0h40v100H40z" fill={main} />
       <Path d="M40 24a26 26 0 0 0 0 52z" fill={ink} />
       <Path d="M40 34a16 16 0 0 1 0 32z" fill={accent} />
     </>

@@ -21,6 +21,13 @@ interface ActionSheetProps {
   onClose: () => void;
 }
 
+function getActionIcon(isSelected: boolean | undefined): IconName {
+  if (isSelected === undefined) {
+    return 'chevron-right';
+  }
+  return isSelected ? 'radiobox-marked' : 'radiobox-blank';
+}
+
 /** A menu. Choosing an action closes the sheet, then runs the action. */
 export function ActionSheet({ message, actions, ...sheetProps }: ActionSheetProps) {
   const { closeAndRun, runPendingAction } = useActionAfterClose(sheetProps.onClose);
@@ -33,7 +40,7 @@ export function ActionSheet({ message, actions, ...sheetProps }: ActionSheetProp
             key={index}
             {...rowProps}
             value={isSelected ? 'Selected' : undefined}
-            actionIcon={isSelected ? 'check' : 'chevron-right'}
+            actionIcon={getActionIcon(isSelected)}
             onPress={() => {
               closeAndRun(onPress);
             }}

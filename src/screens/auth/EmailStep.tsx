@@ -2,7 +2,7 @@ import { MAX_EMAIL_LENGTH } from '@hallway/core';
 import { useState } from 'react';
 
 import { useRequestCodeMutation } from '../../api/accountApi';
-import { getFieldMessage } from '../../api/apiError';
+import { toApiError } from '../../api/apiError';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
@@ -11,6 +11,11 @@ import { SignInLayout } from './SignInLayout';
 interface EmailStepProps {
   initialEmail: string;
   onCodeSent: (email: string) => void;
+}
+
+function getErrorMessage(error: unknown): string {
+  const { fieldErrors, message } = toApiError(error);
+  return 'email' in fieldErrors ? 'Enter your email address, like you@example.com.' : message;
 }
 
 export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
@@ -43,7 +48,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
           reset();
         }}
         onSubmitEditing={() => void sendCode()}
-        error={error && getFieldMessage(error, 'email')}
+        error={error && getErrorMessage(error)}
         maxLength={MAX_EMAIL_LENGTH}
         inputMode="email"
         autoComplete="email"

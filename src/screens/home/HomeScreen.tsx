@@ -34,7 +34,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
   useScrollToTop(scrollViewRef);
   useFocusEffect(
     useCallback(() => {
-      void dispatch(recordHomeVisit());
+      dispatch(recordHomeVisit());
     }, [dispatch]),
   );
 

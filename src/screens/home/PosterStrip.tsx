@@ -4,8 +4,10 @@ import { FlatList, View } from 'react-native';
 import type { Exhibition } from '../../api/types';
 import { Poster, POSTER_ASPECT_RATIO } from '../../components/poster/Poster';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
+import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import type { StatusTag } from '../../lib/statusTags';
 import { RADII, SCREEN_MARGIN } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/theme';
 
@@ -13,6 +15,7 @@ export interface PosterStripItem {
   exhibition: Exhibition;
   subtitle: string;
   isUnread?: boolean;
+  tag?: StatusTag;
 }
 
 const POSTER_WIDTH = 148;
@@ -33,18 +36,25 @@ export function PosterStrip({ items }: { items: PosterStripItem[] }) {
   );
 }
 
-function PosterCard({ exhibition, subtitle, isUnread }: PosterStripItem) {
+function PosterCard({ exhibition, subtitle, isUnread, tag }: PosterStripItem) {
   const styles = useStyles();
   const navigation = useNavigation();
   return (
     <Touchable
-      aria-label={`${exhibition.title}, ${subtitle}${isUnread ? ', unread' : ''}`}
+      aria-label={[exhibition.title, subtitle, tag?.label, isUnread && 'unread']
+        .filter(Boolean)
+        .join(', ')}
       style={styles.card}
       onPress={() => {
         navigation.navigate('Exhibition', { exhibitionId: exhibition.id });
       }}
     >
       <Poster exhibition={exhibition} width={POSTER_WIDTH} borderRadius={RADII.medium} />
+      {tag && (
+        <View style={styles.tag}>
+          <Tag {...tag} />
+        </View>
+      )}
       <View style={styles.titleRow}>
         {isUnread && <View style={styles.unreadDot} />}
         <Text variant="rowTitle" numberOfLines={2} style={styles.title}>
@@ -79,6 +89,7 @@ const useStyles = createStylesHook((colors) => ({
   card: { width: POSTER_WIDTH },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 6, marginTop: 8 },
   title: { flex: 1 },
+  tag: { position: 'absolute', top: 8, left: 8, right: 8, alignItems: 'flex-start' },
   unreadDot: { width: 8, height: 8, borderRadius: RADII.pill, backgroundColor: colors.primary },
   skeleton: { flexDirection: 'row', overflow: 'hidden' },
   skeletonCard: { gap: 8 },

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { RouteCard } from '../../components/RouteCard';
 import { SectionHeader } from '../../components/SectionHeader';
-import { useNow } from '../../hooks/useNow';
+import { useLocalNow, useNow } from '../../hooks/useNow';
 import { formatCount } from '../../lib/format';
 import { useAppSelector } from '../../store/hooks';
 import { selectRoutes } from '../../store/userData/selectors';
@@ -13,15 +13,21 @@ import { PromptCard } from './PromptCard';
 export function WalkSection() {
   const navigation = useNavigation();
   const walk = useAppSelector(selectWalk);
+  const { date: today } = useLocalNow();
   if (!walk) {
     return null;
   }
   const remainingCount = walk.remainingExhibitionIds.length;
+  const isInProgress = remainingCount > 0 && walk.options.date >= today;
   return (
     <PromptCard
       icon="walk"
-      message={`${walk.routeName} · ${formatCount(remainingCount, 'stop')} to go`}
-      actionLabel={remainingCount > 0 ? 'Continue walking' : 'See your day'}
+      message={
+        isInProgress
+          ? `${walk.routeName} · ${formatCount(remainingCount, 'stop')} to go`
+          : walk.routeName
+      }
+      actionLabel={isInProgress ? 'Continue walking' : 'See your day'}
       onPress={() => {
         navigation.navigate('Walk');
       }}

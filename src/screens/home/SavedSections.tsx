@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Exhibition } from '../../api/types';
 import { Button } from '../../components/Button';
 import { Card, DividedList } from '../../components/Card';
 import { ExhibitionRow } from '../../components/exhibition/ExhibitionRow';
@@ -12,9 +11,10 @@ import { useNow } from '../../hooks/useNow';
 import { useAppSelector } from '../../store/hooks';
 import { selectSavedExhibitions } from '../../store/userData/selectors';
 import { getSavedSuggestions } from './homeSections';
+import { PosterStrip } from './PosterStrip';
 import { PromptCard } from './PromptCard';
 
-const MAX_ROW_COUNT = 3;
+const MAX_ROW_COUNT = 2;
 
 export function SavedSections() {
   const navigation = useNavigation();
@@ -31,17 +31,13 @@ export function SavedSections() {
   const openSavedTab = () => {
     navigation.navigate('Tabs', { screen: 'Saved' });
   };
-  const renderSeeAllButton = (count: number) =>
-    count > MAX_ROW_COUNT && (
-      <TextButton label={`see all ${String(count)}`} onPress={openSavedTab} />
-    );
+  const seeAllButton = openToday.length > MAX_ROW_COUNT && (
+    <TextButton label={`see all ${String(openToday.length)}`} onPress={openSavedTab} />
+  );
 
   return (
     <>
-      <SectionHeader
-        title="Today in your saved list"
-        action={renderSeeAllButton(openToday.length)}
-      />
+      <SectionHeader title="Today in your saved list" action={seeAllButton} />
       {openToday.length === 0 ? (
         <PromptCard
           icon="calendar-outline"
@@ -51,7 +47,11 @@ export function SavedSections() {
         />
       ) : (
         <Card>
-          <ExhibitionList exhibitions={openToday} />
+          <DividedList>
+            {openToday.slice(0, MAX_ROW_COUNT).map((exhibition) => (
+              <ExhibitionRow key={exhibition.id} exhibition={exhibition} />
+            ))}
+          </DividedList>
           <Button
             label="Build today’s route"
             icon="map-marker-path"
@@ -64,23 +64,11 @@ export function SavedSections() {
       )}
       {endingSoon.length > 0 && (
         <>
-          <SectionHeader title="Last chance" action={renderSeeAllButton(endingSoon.length)} />
-          <Card>
-            <ExhibitionList exhibitions={endingSoon} />
-          </Card>
+          <SectionHeader title="Last chance" />
+          <PosterStrip items={endingSoon} />
         </>
       )}
     </>
-  );
-}
-
-function ExhibitionList({ exhibitions }: { exhibitions: Exhibition[] }) {
-  return (
-    <DividedList>
-      {exhibitions.slice(0, MAX_ROW_COUNT).map((exhibition) => (
-        <ExhibitionRow key={exhibition.id} exhibition={exhibition} />
-      ))}
-    </DividedList>
   );
 }
 

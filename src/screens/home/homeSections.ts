@@ -31,10 +31,10 @@ export function getSavedSuggestions(saved: readonly SavedExhibition[], nowMs: nu
     openToday: unvisited.filter(
       (exhibition) => getAvailability(exhibition, getHallDate(exhibition, nowMs)).status === 'open',
     ),
-    endingSoon: unvisited.filter(
-      (exhibition) =>
-        exhibition.published && getEndingTag(exhibition.endDate, getHallDate(exhibition, nowMs)),
-    ),
+    endingSoon: unvisited.flatMap((exhibition) => {
+      const tag = getEndingTag(exhibition.endDate, getHallDate(exhibition, nowMs));
+      return exhibition.published && tag ? { exhibition, subtitle: exhibition.hall.name, tag } : [];
+    }),
   };
 }
 

@@ -3,7 +3,8 @@ import { skipToken } from '@reduxjs/toolkit/query';
 
 import { toApiError } from '../../api/apiError';
 import { useGetDistrictsQuery, useGetExhibitionsInBoundsQuery } from '../../api/catalogApi';
-import { getDistrictCenter, rankDistricts } from '../../lib/districts';
+import { findTimeZoneCityCenter, getDistrictCenter, rankDistricts } from '../../lib/districts';
+import { useServices } from '../../services/services';
 import { useAppSelector } from '../../store/hooks';
 import { selectSavedExhibitions } from '../../store/userData/selectors';
 
@@ -11,12 +12,15 @@ export type Discovery = ReturnType<typeof useDiscovery>;
 
 /**
  * The districts, and what is open today in the first of them. Home never prompts for the location,
- * so the most recently saved exhibition decides which city comes first.
+ * so the first city is that of the latest saved exhibition, or else that of the device's time zone.
  */
 export function useDiscovery() {
-  const origin = useAppSelector((state) => selectSavedExhibitions(state)[0]?.exhibition.hall);
+  const { clock } = useServices();
+  const savedHall = useAppSelector((state) => selectSavedExhibitions(state)[0]?.exhibition.hall);
   const districtsQuery = useGetDistrictsQuery({});
-  const cities = rankDistricts(districtsQuery.data ?? [], origin ?? null);
+  const districts = districtsQuery.data ?? [];
+  const origin = savedHall ?? findTimeZoneCityCenter(districts, clock.getTimeZone());
+  const cities = rankDistricts(districts, origin);
   const district = cities[0]?.districts[0];
   const exhibitionsQuery = useGetExhibitionsInBoundsQuery(
     district
