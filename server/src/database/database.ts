@@ -27,6 +27,8 @@ export class Database implements OnApplicationShutdown {
     this.pool = createPool({
       connectionString: config.databaseUrl,
       max: MAX_CONNECTION_COUNT,
+      // Concurrent queries of one transaction are sent without waiting for each other's results.
+      pipeline: true,
       types: createTypeParsers(),
     });
   }

@@ -15,7 +15,8 @@ const WRITABLE_PARAMETERS = '$1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, 
 
 @Injectable()
 export class HallsRepository {
-  private timeZoneNames?: Set<string>;
+  /** Cached, because PostgreSQL reads every zone file to list them. */
+  private timeZoneNames?: Promise<Set<string>>;
 
   constructor(private readonly database: Database) {}
 
@@ -82,13 +83,16 @@ export class HallsRepository {
 
   /** Queries compute each hall's local date, so its zone must be one that PostgreSQL knows. */
   async isKnownTimeZone(timeZone: string): Promise<boolean> {
-    if (!this.timeZoneNames) {
-      const rows = await this.database.query<{ name: string }>(
-        'SELECT name FROM pg_timezone_names',
-      );
-      this.timeZoneNames = new Set(rows.map(({ name }) => name));
-    }
-    return this.timeZoneNames.has(timeZone);
+    this.timeZoneNames ??= this.findTimeZoneNames().catch((error: unknown) => {
+      this.timeZoneNames = undefined;
+      throw error;
+    });
+    return (await this.timeZoneNames).has(timeZone);
+  }
+
+  private async findTimeZoneNames(): Promise<Set<string>> {
+    const rows = await this.database.query<{ name: string }>('SELECT name FROM pg_timezone_names');
+    return new Set(rows.map(({ name }) => name));
   }
 }
 
