@@ -11,6 +11,7 @@ import {
 import { advanceTime, launchSignedIn, type TestPhone } from '../../../dev/testing/testPhone';
 import { catalogApi } from '../../api/catalogApi';
 import { type Services, ServicesContext } from '../../services/services';
+import { signOut } from '../session/sessionThunks';
 import { followTarget, saveExhibition } from '../userData/writeThunks';
 import { useArtist, useExhibition, useHall, useSearch } from './hooks';
 import { MAX_RECENTLY_VIEWED } from './recentlyViewedSlice';
@@ -77,6 +78,17 @@ test('an exhibition that failed to load is fetched on reconnect', async () => {
   await act(() => phone.setConnected(true));
 
   expect(result.current).toMatchObject({ data: { id: exhibition.id }, error: null });
+});
+
+test('an open screen refetches its data after a sign-out', async () => {
+  const phone = await launchSignedIn();
+  phone.api.addExhibitions(exhibition);
+  const result = await renderStoreHook(phone, () => useExhibition(exhibition.id));
+
+  await act(() => phone.dispatch(signOut()));
+  await act(advanceTime);
+
+  expect(result.current.data?.id).toBe(exhibition.id);
 });
 
 test('a hall opens offline with its cached exhibitions', async () => {

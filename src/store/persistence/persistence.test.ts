@@ -67,6 +67,7 @@ async function launchWithWalk() {
       routeName: 'Saturday',
       options,
       plan,
+      checkpoint: { point: options.startPoint, time: options.startTime },
       startedAt: '2027-01-16T01:00:00.000Z',
     }),
   );
