@@ -7,7 +7,7 @@ import {
   serverResponded,
 } from './connectivity/connectivitySlice';
 import { endSession } from './session/endSession';
-import { selectToken } from './session/sessionSlice';
+import { getSessionScope } from './session/sessionScope';
 import type { AppThunk } from './store';
 
 /**
@@ -17,20 +17,20 @@ import type { AppThunk } from './store';
 export function sendRequest<Body = void>(request: ApiRequest): AppThunk<Promise<Body>> {
   return async (dispatch, getState, { apiClient }) => {
     if (!getState().connectivity.isConnected) throw createNetworkError();
-    const token = selectToken(getState());
+    const scope = dispatch(getSessionScope());
     const recordResponse = () => {
       if (selectIsOffline(getState())) dispatch(serverResponded());
     };
 
     try {
-      const body = await apiClient.sendRequest<Body>(request, token);
+      const body = await apiClient.sendRequest<Body>(request, scope?.token ?? null);
       recordResponse();
       return body;
     } catch (error) {
       const { isConnectionError, status } = toApiError(error);
       if (isConnectionError) dispatch(connectionFailed());
       if (status !== null) recordResponse();
-      if (status === 401 && token !== null && token === selectToken(getState())) {
+      if (status === 401 && scope?.isActive()) {
         void dispatch(endSession());
         showToast({ message: 'You’ve been signed out. Sign in again to continue.' });
       }

@@ -129,6 +129,20 @@ describe('a 401', () => {
     expect(phone.select(selectIsSignedIn)).toBe(false);
   });
 
+  test('is ignored by a store that has stopped', async () => {
+    const phone = await launchSignedIn();
+    phone.api.failRequests({ count: 1, fault: { status: 401 } });
+    const releaseResponse = phone.api.holdResponses({ count: 1 });
+    void phone.dispatch(syncUserData());
+    await advanceTime();
+    await phone.launchApp();
+
+    releaseResponse();
+    await advanceTime();
+
+    expect(phone.device.getState().pushToken).not.toBeNull();
+  });
+
   test('keeps the queue for the same account’s next sign-in', async () => {
     const phone = await launchAfterExpiredSave();
 
