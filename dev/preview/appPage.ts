@@ -16,6 +16,9 @@ export const DEVICE_STORAGE_KEY = 'fake-device/state';
 /** The localStorage key of a `Session` that the next start of the app consumes. */
 export const INITIAL_SESSION_STORAGE_KEY = 'fake-device/initial-session';
 
+/** Posted to the parent window once `window.fakeDevice` is set. */
+export const DEVICE_READY_MESSAGE = 'fake-device/ready';
+
 export const INITIAL_URL_PARAMETER = 'link';
 
 /** With `initialUrl`, the app starts as if that link had launched it. */

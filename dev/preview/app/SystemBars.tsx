@@ -1,5 +1,7 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
+import { useColorScheme } from 'react-native';
 
+import { COLORS } from '../../../src/theme/colors';
 import type { FakeDevice } from '../../fakes/fakeDevice';
 import { useDeviceState } from '../useDeviceState';
 import { useDeviceTime } from '../useDeviceTime';
@@ -8,16 +10,18 @@ const CONNECTED_ICONS = ['signal-cellular-3', 'wifi', 'battery'] as const;
 const OFFLINE_ICONS = ['airplane', 'battery'] as const;
 
 export function SystemBars({ device }: { device: FakeDevice }) {
-  const { isConnected } = useDeviceState(device);
+  const { isConnected, colorSchemeOverride } = useDeviceState(device);
+  const systemColorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const color = COLORS[colorSchemeOverride ?? systemColorScheme].text;
   const time = useDeviceTime(device, 'H:mm');
   return (
-    <div className="system-bars" aria-hidden>
+    <div className="system-bars" style={{ color }} aria-hidden>
       <div className="status-bar">
         {/* CSS draws the time, so that a test's text query never matches it. */}
         <span className="status-time" data-time={time} />
         <span className="status-icons">
           {(isConnected ? CONNECTED_ICONS : OFFLINE_ICONS).map((name) => (
-            <MaterialDesignIcons key={name} name={name} size={17} color="white" />
+            <MaterialDesignIcons key={name} name={name} size={17} color={color} />
           ))}
         </span>
       </div>

@@ -1,6 +1,13 @@
 :root {
   --top-inset: 47px;
   --bottom-inset: 34px;
+
+  /* A frame whose scheme differs from its parent's gets a white backdrop. */
+  color-scheme: light dark;
+}
+
+body {
+  color-scheme: light;
 }
 
 /* Small phones have a plain status bar and no home indicator. */
@@ -43,13 +50,10 @@ textarea:focus,
   outline: none;
 }
 
-/* White in difference mode contrasts with any theme or map. Modals (z-index 9999) dim the bars. */
 .system-bars {
   position: fixed;
   inset: 0;
-  z-index: 9998;
-  color: white;
-  mix-blend-mode: difference;
+  z-index: 10001;
   pointer-events: none;
 }
 
@@ -58,7 +62,7 @@ textarea:focus,
   align-items: center;
   justify-content: space-between;
   height: var(--top-inset);
-  padding: 0 calc(var(--top-inset) * 0.6) 0 calc(var(--top-inset) * 0.8);
+  padding: 0 calc(var(--top-inset) * 0.7);
   font: 15px BricolageGrotesque-SemiBold;
 }
 
@@ -78,7 +82,7 @@ textarea:focus,
   width: 134px;
   height: 5px;
   border-radius: 3px;
-  background: white;
+  background: currentColor;
 }
 
 .system-scrim {

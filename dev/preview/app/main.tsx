@@ -4,7 +4,7 @@ import type { Session } from '../../../src/api/types';
 import { App } from '../../../src/App';
 import type { Services } from '../../../src/services/services';
 import { createSessionStorage } from '../../../src/store/persistence/sessionStorage';
-import { INITIAL_SESSION_STORAGE_KEY } from '../appPage';
+import { DEVICE_READY_MESSAGE, INITIAL_SESSION_STORAGE_KEY } from '../appPage';
 import { previewMapService } from '../map/previewMapService';
 import { PreviewDateTimePicker } from '../picker/PreviewDateTimePicker';
 import { API_PATH } from '../proxyPaths.mts';
@@ -16,6 +16,7 @@ import { SystemBars } from './SystemBars';
 
 const device = createPreviewDevice();
 window.fakeDevice = device;
+window.parent.postMessage(DEVICE_READY_MESSAGE);
 startPushDelivery(device);
 
 const previewServices: Services = {

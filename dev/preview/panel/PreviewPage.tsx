@@ -1,7 +1,7 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import type { FakeDevice } from '../../fakes/fakeDevice';
-import { getAppPagePath } from '../appPage';
+import { DEVICE_READY_MESSAGE, getAppPagePath } from '../appPage';
 import { ActivitySection } from './ActivitySection';
 import { ClockSection } from './ClockSection';
 import { Choices, Section } from './controls';
@@ -18,10 +18,25 @@ const COLOR_SCHEMES = [
   { label: 'Dark', value: 'dark' },
 ];
 
+/** The device of the app page in the iframe. Each restart creates a new one. */
+function useFramedDevice(): FakeDevice | undefined {
+  const [device, setDevice] = useState<FakeDevice>();
+  useEffect(() => {
+    const handleMessage = ({ data, source }: MessageEvent) => {
+      if (data === DEVICE_READY_MESSAGE) {
+        setDevice((source as Window).fakeDevice);
+      }
+    };
+    window.addEventListener('message', handleMessage);
+    return () => window.removeEventListener('message', handleMessage);
+  }, []);
+  return device;
+}
+
 /** The iframe is the app's window, so modals, toasts and window dimensions stay in the phone. */
 export function PreviewPage() {
   const frameRef = useRef<HTMLIFrameElement>(null);
-  const [device, setDevice] = useState<FakeDevice>();
+  const device = useFramedDevice();
   const [screenSize, setScreenSize] = useState('regular');
   const [colorScheme, setColorScheme] = useState('light');
 
@@ -33,14 +48,9 @@ export function PreviewPage() {
 
   return (
     <main>
-      <iframe
-        ref={frameRef}
-        title="Hallway"
-        className={`phone ${screenSize}`}
-        style={{ colorScheme }}
-        src={getAppPagePath()}
-        onLoad={(event) => setDevice(event.currentTarget.contentWindow?.fakeDevice)}
-      />
+      <div className={`phone ${screenSize}`}>
+        <iframe ref={frameRef} title="Hallway" style={{ colorScheme }} src={getAppPagePath()} />
+      </div>
       <aside>
         <h1>Hallway preview</h1>
         <SignInSection />

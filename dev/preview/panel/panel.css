@@ -12,7 +12,9 @@ body {
 }
 
 main {
-  display: flex;
+  display: grid;
+  grid-template-columns: auto minmax(0, 740px);
+  align-content: center;
   align-items: center;
   justify-content: center;
   gap: 40px;
@@ -23,27 +25,35 @@ main {
 .phone {
   position: sticky;
   top: 16px;
-  flex: none;
+  align-self: start;
   box-sizing: content-box;
-  border: 10px solid #101412;
+  padding: 10px;
+  border-radius: calc(var(--screen-radius) + 10px);
   background: #101412;
   box-shadow: 0 24px 60px rgb(12 18 15 / 28%);
+
+  iframe {
+    display: block;
+    width: 100%;
+    height: 100%;
+    border: 0;
+    clip-path: inset(0 round var(--screen-radius));
+  }
 
   &.regular {
     width: 390px;
     height: clamp(701px, 100vh - 52px, 844px);
-    border-radius: 56px;
+    --screen-radius: 46px;
   }
 
   &.small {
     width: 320px;
     height: 640px;
-    border-radius: 24px;
+    --screen-radius: 14px;
   }
 }
 
 aside {
-  flex: 0 1 740px;
   columns: 280px;
   column-gap: 12px;
 }
