@@ -191,4 +191,19 @@ export default defineConfig(
     files: TEST_FILES,
     rules: { '@typescript-eslint/no-non-null-assertion': 'off' },
   },
+  {
+    // Immer reducers remove a record with `delete draft[id]`.
+    files: ['src/store/**'],
+    rules: { '@typescript-eslint/no-dynamic-delete': 'off' },
+  },
+  {
+    // RTK Query declares an endpoint without an argument or a result as `void`.
+    files: ['src/api/**'],
+    rules: { '@typescript-eslint/no-invalid-void-type': 'off' },
+  },
+  {
+    // Playwright requires a fixture's first parameter to be an object pattern.
+    files: ['e2e/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
 );

@@ -6,7 +6,7 @@ export const links: LinkService = {
   async openUrl(url) {
     await Linking.openURL(url);
   },
-  getInitialUrl: () => Linking.getInitialURL(),
+  getInitialUrl: async () => (await Linking.getInitialURL()) ?? null,
   subscribe(listener) {
     const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
     return () => subscription.remove();
