@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+
 import { AccountModule } from './account/account.module';
 import { ArtistsModule } from './artists/artists.module';
 import { AuthModule } from './auth/auth.module';

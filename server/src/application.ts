@@ -3,6 +3,7 @@ import type { NestExpressApplication } from '@nestjs/platform-express';
 import { SwaggerModule } from '@nestjs/swagger';
 import helmet from 'helmet';
 import type { DestinationStream } from 'pino';
+
 import { InputValidationPipe } from './common/validation';
 import type { Config } from './config/config';
 import { installBodyParser } from './http/body-parser';

@@ -1,4 +1,5 @@
 import type { Logger } from 'pino';
+
 import { createApplication } from './application';
 import { runCommand } from './commands/run-command';
 import { loadConfig } from './config/config';

@@ -1,5 +1,6 @@
-import { Module, type DynamicModule } from '@nestjs/common';
+import { type DynamicModule, Module } from '@nestjs/common';
 import type { Logger } from 'pino';
+
 import { AppModule } from './app.module';
 import { CONFIG, type Config } from './config/config';
 import { LOGGER } from './http/logger';

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
+
 import { createArtist, createExhibition, createRouteInput } from './support/factories';
-import { createFollower, toArtistTarget, type Follower } from './support/followers';
+import { createFollower, type Follower, toArtistTarget } from './support/followers';
 import { requestCode } from './support/sign-in';
 import { useTestApplication } from './support/test-application';
 

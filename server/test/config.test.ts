@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+
 import { loadConfig } from '../src/config/config';
 import { TEST_ENVIRONMENT } from './support/test-application';
 

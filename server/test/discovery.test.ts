@@ -1,5 +1,6 @@
 import type { Coordinates } from '@hallway/core';
 import { beforeEach, describe, expect, it } from 'vitest';
+
 import { MAX_BOUNDS_RESULTS } from '../src/discovery/discovery.service';
 import { DistrictsService } from '../src/districts/districts.service';
 import {

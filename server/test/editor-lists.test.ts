@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+
 import { PAGE_SIZE } from '../src/common/paging';
 import { DistrictsService } from '../src/districts/districts.service';
 import {

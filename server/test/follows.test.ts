@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+
 import { MAX_FOLLOWS_PER_USER } from '@hallway/core';
 import { describe, expect, it } from 'vitest';
+
 import {
   createArtist,
   createExhibition,
@@ -9,7 +11,7 @@ import {
   updateExhibition,
 } from './support/factories';
 import { createFollower, getFeed, toArtistTarget, toHallTarget } from './support/followers';
-import { useTestApplication, type Account } from './support/test-application';
+import { type Account, useTestApplication } from './support/test-application';
 
 const api = useTestApplication();
 

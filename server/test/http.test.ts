@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+
 import { SEOUL } from './support/factories';
 import { requestCode, verifyCode } from './support/sign-in';
 import { createEmail, startSecondInstance, useTestApplication } from './support/test-application';

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+
 import { beforeAll, expect, it } from 'vitest';
+
 import { createHallInput, createRouteInput, SEOUL } from './support/factories';
 import { useTestApplication } from './support/test-application';
 

@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, it, vi } from 'vitest';
+
 import type { Artist } from '../src/artists/dto/artist.dto';
 import type { CreateExhibition } from '../src/exhibitions/dto/exhibition-input.dto';
 import type { Hall } from '../src/halls/dto/hall.dto';
@@ -12,11 +13,11 @@ import {
 } from './support/factories';
 import {
   createFollower,
+  type Follower,
   getFeed,
   toArtistTarget,
   toHallTarget,
   waitUntilQueueIsEmpty,
-  type Follower,
 } from './support/followers';
 import { startSecondInstance, useTestApplication } from './support/test-application';
 

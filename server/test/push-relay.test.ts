@@ -2,7 +2,9 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
+
 import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
+
 import type { PushMessage } from '../src/push/push-sender';
 import { WebhookPushSender } from '../src/push/webhook-push-sender';
 import { createArtist, createExhibition, updateExhibition } from './support/factories';

@@ -1,7 +1,8 @@
 import { MAX_ROUTES_PER_USER } from '@hallway/core';
 import { beforeEach, describe, expect, it } from 'vitest';
-import type { CreateRoute, PlanRequest } from '../src/routes/dto/route-input.dto';
+
 import type { Route } from '../src/routes/dto/route.dto';
+import type { CreateRoute, PlanRequest } from '../src/routes/dto/route-input.dto';
 import {
   createExhibition,
   createExhibitionAt,

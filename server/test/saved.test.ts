@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
+
 import { MAX_SAVED_PER_USER } from '@hallway/core';
 import { beforeEach, describe, expect, it } from 'vitest';
+
 import { createExhibition, createWithdrawnExhibition, MONDAY } from './support/factories';
-import { useTestApplication, type Account } from './support/test-application';
+import { type Account, useTestApplication } from './support/test-application';
 
 const api = useTestApplication();
 const VISITED_AT = '2027-01-16T03:00:00.000Z';

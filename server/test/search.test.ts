@@ -1,4 +1,5 @@
 import { beforeEach, expect, it } from 'vitest';
+
 import { ArtistsService } from '../src/artists/artists.service';
 import { HallsService } from '../src/halls/halls.service';
 import type { SearchResult } from '../src/search/dto/search.dto';

@@ -1,9 +1,10 @@
 import { describe, expect, it } from 'vitest';
+
 import { JobRunner } from '../src/jobs/job-runner';
 import { UsersService } from '../src/users/users.service';
 import { createFollower } from './support/followers';
 import { advanceCodeClock, requestCode } from './support/sign-in';
-import { createEmail, useTestApplication, type Account } from './support/test-application';
+import { type Account, createEmail, useTestApplication } from './support/test-application';
 
 const api = useTestApplication();
 

@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+
 import {
   MAX_ATTEMPTS_PER_CODE,
   MAX_DAILY_FAILURES,

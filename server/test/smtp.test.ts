@@ -1,7 +1,9 @@
 import type { AddressInfo } from 'node:net';
-import { simpleParser, type ParsedMail } from 'mailparser';
+
+import { type ParsedMail, simpleParser } from 'mailparser';
 import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 import { expect, it, onTestFinished } from 'vitest';
+
 import { SmtpMailSender } from '../src/mail/smtp-mail-sender';
 import { verifyCode } from './support/sign-in';
 import { createEmail, startSecondInstance, useTestApplication } from './support/test-application';

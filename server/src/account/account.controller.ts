@@ -1,4 +1,5 @@
 import { Body, Controller, Delete, Get, HttpCode, HttpStatus, Patch } from '@nestjs/common';
+
 import { CurrentSession, CurrentUserId, type Session } from '../auth/access';
 import { UpdateUser, User } from '../users/dto/user.dto';
 import { UsersService } from '../users/users.service';

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+
 import { FeedModule } from '../feed/feed.module';
 import { FollowsModule } from '../follows/follows.module';
 import { RoutesModule } from '../routes/routes.module';

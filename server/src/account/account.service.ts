@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+
 import { FeedService } from '../feed/feed.service';
 import { FollowsService } from '../follows/follows.service';
 import { RoutesService } from '../routes/routes.service';

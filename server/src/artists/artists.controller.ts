@@ -1,10 +1,11 @@
 import { Body, Controller, Get, Param, Patch, Post, Query } from '@nestjs/common';
+
 import { Access } from '../auth/access';
 import { DateQuery, IdParams, PageQuery } from '../common/common.dto';
 import { ArtistsService } from './artists.service';
+import { Artist, ArtistPage } from './dto/artist.dto';
 import { ArtistDetail } from './dto/artist-detail.dto';
 import { CreateArtist, UpdateArtist } from './dto/artist-input.dto';
-import { Artist, ArtistPage } from './dto/artist.dto';
 
 @Controller()
 @Access('editor')

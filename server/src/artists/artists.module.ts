@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+
 import { ExhibitionsModule } from '../exhibitions/exhibitions.module';
 import { ArtistsController } from './artists.controller';
 import { ArtistsRepository } from './artists.repository';

@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+
 import { assertUnchanged, requireFound } from '../common/assertions';
 import type { PageQuery } from '../common/common.dto';
 import { mergeFields } from '../common/merge-fields';
@@ -7,9 +8,9 @@ import { Database } from '../database/database';
 import { ExhibitionEditingService } from '../exhibitions/exhibition-editing.service';
 import { ExhibitionsService } from '../exhibitions/exhibitions.service';
 import { ArtistsRepository } from './artists.repository';
+import type { Artist, ArtistPage } from './dto/artist.dto';
 import type { ArtistDetail } from './dto/artist-detail.dto';
 import type { CreateArtist, UpdateArtist } from './dto/artist-input.dto';
-import type { Artist, ArtistPage } from './dto/artist.dto';
 
 @Injectable()
 export class ArtistsService {

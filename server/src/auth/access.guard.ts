@@ -1,11 +1,12 @@
 import {
+  type CanActivate,
+  type ExecutionContext,
   ForbiddenException,
   Injectable,
   UnauthorizedException,
-  type CanActivate,
-  type ExecutionContext,
 } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
+
 import { ACCESS_LEVEL_KEY, type AccessLevel, type AuthenticatedRequest } from './access';
 import { SessionsService } from './sessions.service';
 

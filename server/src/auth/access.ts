@@ -1,8 +1,8 @@
 import {
-  SetMetadata,
   applyDecorators,
   createParamDecorator,
   type ExecutionContext,
+  SetMetadata,
 } from '@nestjs/common';
 import { ApiSecurity } from '@nestjs/swagger';
 import type { Request } from 'express';

@@ -1,4 +1,5 @@
 import { Body, Controller, Delete, HttpCode, HttpStatus, Post } from '@nestjs/common';
+
 import { Access, CurrentSession, type Session } from './access';
 import { AuthService } from './auth.service';
 import { CodeRequest, SignInResult, VerifyRequest } from './dto/auth.dto';

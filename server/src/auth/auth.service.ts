@@ -1,11 +1,12 @@
 import { SIGN_IN_CODE_TTL_MINUTES } from '@hallway/core';
 import { Inject, Injectable, ServiceUnavailableException } from '@nestjs/common';
+
 import { FieldErrorsException } from '../common/field-errors';
 import {
-  MAIL_SENDER,
-  RecipientRejectedError,
   type Mail,
+  MAIL_SENDER,
   type MailSender,
+  RecipientRejectedError,
 } from '../mail/mail-sender';
 import { UsersService } from '../users/users.service';
 import type { SignInResult, VerifyRequest } from './dto/auth.dto';

@@ -1,5 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
+
 import { Injectable } from '@nestjs/common';
+
 import type { Session } from './access';
 import { SessionsRepository } from './sessions.repository';
 

@@ -1,10 +1,12 @@
 import { createHmac, randomInt, timingSafeEqual } from 'node:crypto';
+
 import {
   SIGN_IN_CODE_LENGTH,
   SIGN_IN_CODE_RESEND_SECONDS,
   SIGN_IN_CODE_TTL_MINUTES,
 } from '@hallway/core';
 import { HttpException, HttpStatus, Inject, Injectable } from '@nestjs/common';
+
 import { assertValid } from '../common/field-errors';
 import { CONFIG, type Config } from '../config/config';
 import { Database } from '../database/database';

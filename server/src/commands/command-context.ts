@@ -1,5 +1,6 @@
-import { Module, type INestApplicationContext, type Type } from '@nestjs/common';
+import { type INestApplicationContext, Module, type Type } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
+
 import { CONFIG, readDatabaseUrl } from '../config/config';
 import { DatabaseModule } from '../database/database.module';
 

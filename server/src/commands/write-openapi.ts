@@ -1,6 +1,8 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+
 import { NestFactory } from '@nestjs/core';
+
 import { SERVER_DIRECTORY } from '../config/server-directory';
 import { createOpenApiDocument } from '../http/openapi';
 import { RootModule } from '../root.module';

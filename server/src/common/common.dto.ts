@@ -1,5 +1,6 @@
 import { MAX_SEARCH_QUERY_LENGTH } from '@hallway/core';
 import { ApiProperty } from '@nestjs/swagger';
+
 import { DateField, IdField, Optional, TextField, TimestampField } from './fields';
 
 export class IdParams {

@@ -3,20 +3,21 @@ import { applyDecorators, type Type as Class } from '@nestjs/common';
 import { ApiProperty, type ApiPropertyOptions } from '@nestjs/swagger';
 import { Transform, Type } from 'class-transformer';
 import { IsOptional, ValidateBy, ValidateIf, ValidateNested } from 'class-validator';
+
 import {
   createListRule,
   createNumberRule,
   createTextRule,
+  type ListOptions,
+  type NumberOptions,
+  type Rule,
+  type TextOptions,
   validateBoolean,
   validateDate,
   validateId,
   validateObject,
   validateTime,
   validateTimestamp,
-  type ListOptions,
-  type NumberOptions,
-  type Rule,
-  type TextOptions,
 } from './rules';
 
 /** A required field that satisfies `rule`. */

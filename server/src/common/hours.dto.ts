@@ -1,13 +1,14 @@
 import {
   AVAILABILITY_STATUSES,
-  WEEKDAYS,
-  validateWeeklyHours,
   type AvailabilityStatus,
   type Hours,
+  validateWeeklyHours,
+  WEEKDAYS,
   type WeeklyHours,
 } from '@hallway/core';
 import { ApiProperty, getSchemaPath } from '@nestjs/swagger';
 import { isObject } from 'class-validator';
+
 import { DateField, Field } from './fields';
 
 const HOURS_REFERENCE = { allOf: [{ $ref: getSchemaPath('Hours') }] };

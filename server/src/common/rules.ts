@@ -52,7 +52,7 @@ export function createTextRule({ maxLength, allowEmpty, validate }: TextOptions)
   return (value) => {
     if (typeof value !== 'string') return 'Must be text';
     if (value === '') return allowEmpty ? null : 'Must not be empty';
-    if ([...value].length > maxLength) return `Use at most ${maxLength} characters`;
+    if (Array.from(value).length > maxLength) return `Use at most ${maxLength} characters`;
     // PostgreSQL can store neither of these.
     if (value.includes('\0') || UNPAIRED_SURROGATE_PATTERN.test(value)) {
       return 'Contains a character that cannot be stored';

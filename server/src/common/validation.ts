@@ -1,5 +1,11 @@
-import { ValidationPipe, type ArgumentMetadata, type Type } from '@nestjs/common';
-import { isObject, type ValidationError } from 'class-validator';
+import {
+  type ArgumentMetadata,
+  type Type,
+  type ValidationError,
+  ValidationPipe,
+} from '@nestjs/common';
+import { isObject } from 'class-validator';
+
 import { FieldErrorsException } from './field-errors';
 
 /** Deeper than any DTO. class-transformer recurses, so unbounded input would overflow the stack. */
@@ -13,7 +19,7 @@ export class InputValidationPipe extends ValidationPipe {
       whitelist: true,
       forbidNonWhitelisted: true,
       stopAtFirstError: true,
-      exceptionFactory: (errors) =>
+      exceptionFactory: (errors: ValidationError[]) =>
         new FieldErrorsException(
           Object.fromEntries(flattenErrors(errors).slice(0, MAX_FIELD_ERROR_COUNT)),
         ),

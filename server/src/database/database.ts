@@ -1,27 +1,34 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
+
 import {
   Inject,
   Injectable,
-  ServiceUnavailableException,
   type OnApplicationShutdown,
+  ServiceUnavailableException,
 } from '@nestjs/common';
 import { DatabaseError, type Pool, type PoolClient, type QueryResultRow } from 'pg';
+
 import { CONFIG, type Config } from '../config/config';
 import { createPool } from './pool';
 import { createTypeParsers } from './type-parsers';
 
 const MAX_CONNECTION_COUNT = 10;
 
-/** SQLSTATE prefixes of failures that a retry can resolve: connection, deadlock, resources, shutdown. */
+/** SQLSTATE classes that a retry can resolve: connection, deadlock, resources, lock, shutdown. */
 const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|55|57)/;
 
 /** SQL text; with a name, it is prepared once per connection. */
 export type Statement = string | { name: string; text: string };
 
+interface Transaction {
+  client: PoolClient;
+  isOpen: boolean;
+}
+
 @Injectable()
 export class Database implements OnApplicationShutdown {
   private readonly pool: Pool;
-  private readonly transactionClient = new AsyncLocalStorage<PoolClient>();
+  private readonly currentTransaction = new AsyncLocalStorage<Transaction>();
 
   constructor(@Inject(CONFIG) config: Pick<Config, 'databaseUrl'>) {
     this.pool = createPool({
@@ -38,7 +45,10 @@ export class Database implements OnApplicationShutdown {
     statement: Statement,
     values: unknown[] = [],
   ): Promise<Row[]> {
-    const executor = this.transactionClient.getStore() ?? this.pool;
+    const transaction = this.currentTransaction.getStore();
+    // Concurrent work can outlive a rollback. Its queries would otherwise commit on their own.
+    if (transaction && !transaction.isOpen) throw new Error('The transaction has already ended');
+    const executor = transaction?.client ?? this.pool;
     const queryConfig = typeof statement === 'string' ? { text: statement } : statement;
     const result = await executor.query<Row>({ ...queryConfig, values }).catch(rethrowError);
     return result.rows;
@@ -48,8 +58,8 @@ export class Database implements OnApplicationShutdown {
     statement: Statement,
     values: unknown[] = [],
   ): Promise<Row | null> {
-    const [row] = await this.query<Row>(statement, values);
-    return row ?? null;
+    const rows = await this.query<Row>(statement, values);
+    return rows.at(0) ?? null;
   }
 
   async queryOne<Row extends QueryResultRow>(
@@ -61,15 +71,18 @@ export class Database implements OnApplicationShutdown {
     return row;
   }
 
-  /** Commits when `operation` resolves and rolls back when it rejects. A nested call joins the outer transaction. */
+  /** Rolls back when `operation` rejects. A nested call joins the outer transaction. */
   async runInTransaction<Result>(operation: () => Promise<Result>): Promise<Result> {
-    if (this.transactionClient.getStore()) return operation();
+    if (this.currentTransaction.getStore()) return operation();
 
     const client = await this.pool.connect().catch(rethrowError);
+    const transaction = { client, isOpen: true };
     let isClientBroken = false;
     try {
       await client.query('BEGIN').catch(rethrowError);
-      const result = await this.transactionClient.run(client, operation);
+      const result = await this.currentTransaction
+        .run(transaction, async () => operation())
+        .finally(() => (transaction.isOpen = false));
       await client.query('COMMIT').catch(rethrowError);
       return result;
     } catch (error) {

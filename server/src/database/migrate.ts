@@ -1,6 +1,8 @@
 import { join } from 'node:path';
+
 import { Logger as WorkerLogger, runMigrations as runWorkerMigrations } from 'graphile-worker';
 import { runner } from 'node-pg-migrate';
+
 import { SERVER_DIRECTORY } from '../config/server-directory';
 import { loadBundledGazetteer } from '../gazetteer/loading/load-bundled-gazetteer';
 

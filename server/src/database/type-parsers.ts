@@ -4,7 +4,7 @@ const DATE_ARRAY_OID = 1182;
 
 /** Returns dates, times and timestamps as the strings that the API uses. */
 export function createTypeParsers(): TypeOverrides {
-  const parseTimestamp: (text: string) => Date = types.getTypeParser(types.builtins.TIMESTAMPTZ);
+  const parseTimestamp = types.getTypeParser(types.builtins.TIMESTAMPTZ) as (text: string) => Date;
   const parsers = new TypeOverrides();
   // pg's default turns a date into a local-time Date, which shifts the day when serialized.
   parsers.setTypeParser(types.builtins.DATE, (text) => text);

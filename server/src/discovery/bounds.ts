@@ -1,4 +1,4 @@
-import { wrapLongitude, type Bounds, type Coordinates } from '@hallway/core';
+import { type Bounds, type Coordinates, wrapLongitude } from '@hallway/core';
 
 /** Returns one box, or two when the bounds cross the antimeridian. */
 export function splitAtAntimeridian(bounds: Bounds): Bounds[] {

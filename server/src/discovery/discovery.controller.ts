@@ -1,4 +1,5 @@
 import { Controller, Get, Query } from '@nestjs/common';
+
 import { Access } from '../auth/access';
 import { DiscoveryService } from './discovery.service';
 import { BoundsQuery, BoundsResult, NearbyExhibitionList, NearbyQuery } from './dto/discovery.dto';

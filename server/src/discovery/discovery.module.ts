@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+
 import { DiscoveryController } from './discovery.controller';
 import { DiscoveryRepository } from './discovery.repository';
 import { DiscoveryService } from './discovery.service';

@@ -1,5 +1,6 @@
 import type { Bounds, Coordinates, ExhibitionSchedule } from '@hallway/core';
 import { Injectable } from '@nestjs/common';
+
 import { Database } from '../database/database';
 import {
   EXHIBITION_COLUMNS,

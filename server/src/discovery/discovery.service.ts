@@ -1,14 +1,15 @@
 import {
+  type Bounds,
+  type Coordinates,
   getAvailability,
   getBoundsAround,
   getDistanceMeters,
   NEARBY_RADIUS_METERS,
-  type Bounds,
-  type Coordinates,
 } from '@hallway/core';
 import { Injectable } from '@nestjs/common';
+
 import type { Exhibition } from '../exhibitions/dto/exhibition.dto';
-import { toExhibition, type ExhibitionRow } from '../exhibitions/exhibition-row';
+import { type ExhibitionRow, toExhibition } from '../exhibitions/exhibition-row';
 import { alignWithBox, getBoundsCenter, splitAtAntimeridian } from './bounds';
 import { DiscoveryRepository, type ScheduleRow } from './discovery.repository';
 import type {

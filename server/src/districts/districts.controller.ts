@@ -1,9 +1,10 @@
 import { Body, Controller, Get, Param, Patch, Post, Query } from '@nestjs/common';
+
 import { Access } from '../auth/access';
 import { DateQuery, IdParams, PageQuery } from '../common/common.dto';
 import { DistrictsService } from './districts.service';
-import { CreateDistrict, UpdateDistrict } from './dto/district-input.dto';
 import { District, DistrictList, DistrictPage } from './dto/district.dto';
+import { CreateDistrict, UpdateDistrict } from './dto/district-input.dto';
 
 @Controller()
 @Access('editor')

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+
 import { DiscoveryModule } from '../discovery/discovery.module';
 import { DistrictsController } from './districts.controller';
 import { DistrictsRepository } from './districts.repository';

@@ -1,5 +1,6 @@
 import { DEFAULT_DISTRICT_RADIUS_METERS } from '@hallway/core';
 import { Injectable } from '@nestjs/common';
+
 import { assertUnchanged, requireFound } from '../common/assertions';
 import type { PageQuery } from '../common/common.dto';
 import { mergeFields } from '../common/merge-fields';
@@ -7,8 +8,8 @@ import { toPage } from '../common/paging';
 import { Database } from '../database/database';
 import { DiscoveryService } from '../discovery/discovery.service';
 import { DistrictsRepository } from './districts.repository';
-import type { CreateDistrict, UpdateDistrict } from './dto/district-input.dto';
 import type { District, DistrictList, DistrictPage } from './dto/district.dto';
+import type { CreateDistrict, UpdateDistrict } from './dto/district-input.dto';
 
 @Injectable()
 export class DistrictsService {

@@ -1,13 +1,14 @@
 import { Body, Controller, Get, Param, Patch, Post, Query } from '@nestjs/common';
+
 import { Access } from '../auth/access';
 import { IdParams } from '../common/common.dto';
+import { EditorExhibition, EditorExhibitionPage, FollowerCount } from './dto/exhibition.dto';
 import {
   CreateExhibition,
   ExhibitionPageQuery,
   FollowerCountQuery,
   UpdateExhibition,
 } from './dto/exhibition-input.dto';
-import { EditorExhibition, EditorExhibitionPage, FollowerCount } from './dto/exhibition.dto';
 import { ExhibitionEditingService } from './exhibition-editing.service';
 
 @Controller()

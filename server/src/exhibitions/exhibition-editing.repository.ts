@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+
 import { PAGE_ROW_LIMIT } from '../common/paging';
 import { Database } from '../database/database';
 import { createSearchCondition } from '../database/search-condition';
@@ -11,8 +12,8 @@ import type {
 import {
   EXHIBITION_COLUMNS,
   EXHIBITION_TABLES,
-  IS_CURRENT_OR_UPCOMING,
   type ExhibitionRow,
+  IS_CURRENT_OR_UPCOMING,
 } from './exhibition-row';
 
 export type ExhibitionFields = Required<CreateExhibition>;

@@ -1,18 +1,19 @@
 import { validateArtistIds, validateEndDate, validateHallForPublishing } from '@hallway/core';
 import { Injectable } from '@nestjs/common';
+
 import { assertUnchanged, requireFound } from '../common/assertions';
 import { assertValid, FieldErrorsException } from '../common/field-errors';
 import { mergeFields } from '../common/merge-fields';
 import { toPage } from '../common/paging';
 import { Database } from '../database/database';
 import { NotificationsService } from '../notifications/notifications.service';
+import type { EditorExhibition, EditorExhibitionPage, FollowerCount } from './dto/exhibition.dto';
 import type {
   CreateExhibition,
   ExhibitionPageQuery,
   FollowerCountQuery,
   UpdateExhibition,
 } from './dto/exhibition-input.dto';
-import type { EditorExhibition, EditorExhibitionPage, FollowerCount } from './dto/exhibition.dto';
 import {
   ExhibitionEditingRepository,
   type ExhibitionFields,

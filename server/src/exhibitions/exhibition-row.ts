@@ -1,4 +1,5 @@
 import { getAvailability } from '@hallway/core';
+
 import type { Hall, PlacedHall } from '../halls/dto/hall.dto';
 import { HALL_COLUMNS } from '../halls/hall-columns';
 import type { Exhibition } from './dto/exhibition.dto';

@@ -1,4 +1,5 @@
 import { Controller, Get, Param, Query } from '@nestjs/common';
+
 import { Access, CurrentSession, type Session } from '../auth/access';
 import { DateQuery, IdParams } from '../common/common.dto';
 import { Exhibition } from './dto/exhibition.dto';

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+
 import { NotificationsModule } from '../notifications/notifications.module';
 import { ExhibitionEditingController } from './exhibition-editing.controller';
 import { ExhibitionEditingRepository } from './exhibition-editing.repository';

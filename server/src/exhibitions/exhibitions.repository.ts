@@ -1,10 +1,11 @@
 import { Injectable } from '@nestjs/common';
+
 import { Database } from '../database/database';
 import {
   EXHIBITION_COLUMNS,
   EXHIBITION_TABLES,
-  IS_CURRENT_OR_UPCOMING,
   type ExhibitionRow,
+  IS_CURRENT_OR_UPCOMING,
 } from './exhibition-row';
 
 const MAX_LIST_LENGTH = 500;

@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+
 import { requireFound } from '../common/assertions';
 import type { Exhibition } from './dto/exhibition.dto';
 import { toExhibition } from './exhibition-row';

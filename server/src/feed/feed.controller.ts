@@ -1,4 +1,5 @@
 import { Controller, Get, HttpCode, HttpStatus, Param, Put } from '@nestjs/common';
+
 import { CurrentUserId } from '../auth/access';
 import { UsersService } from '../users/users.service';
 import { FeedItemList, FeedItemParams } from './dto/feed.dto';

@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+
 import { Database } from '../database/database';
 import { EXHIBITION_TABLES, IS_CURRENT_OR_UPCOMING } from '../exhibitions/exhibition-row';
 import type { FeedItem } from './dto/feed.dto';

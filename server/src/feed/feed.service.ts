@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+
 import { ExhibitionsService } from '../exhibitions/exhibitions.service';
 import type { FeedItem, FeedItemList } from './dto/feed.dto';
 import { FeedRepository } from './feed.repository';

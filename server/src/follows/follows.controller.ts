@@ -1,4 +1,5 @@
 import { Body, Controller, Delete, Get, HttpCode, HttpStatus, Put, Query } from '@nestjs/common';
+
 import { CurrentUserId } from '../auth/access';
 import { FollowList, FollowTarget } from './dto/follow.dto';
 import { FollowsService } from './follows.service';

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+
 import { UsersModule } from '../users/users.module';
 import { FollowsController } from './follows.controller';
 import { FollowsRepository } from './follows.repository';

@@ -1,5 +1,6 @@
 import { MAX_FOLLOWS_PER_USER } from '@hallway/core';
 import { Injectable } from '@nestjs/common';
+
 import { assertWithinLimit, requireFound } from '../common/assertions';
 import { UsersService } from '../users/users.service';
 import type { FollowList, FollowTarget } from './dto/follow.dto';

@@ -1,9 +1,10 @@
 import { Body, Controller, Get, Param, Patch, Post, Query } from '@nestjs/common';
+
 import { Access } from '../auth/access';
 import { DateQuery, IdParams, PageQuery } from '../common/common.dto';
+import { Hall, HallPage } from './dto/hall.dto';
 import { HallDetail } from './dto/hall-detail.dto';
 import { CreateHall, UpdateHall } from './dto/hall-input.dto';
-import { Hall, HallPage } from './dto/hall.dto';
 import { HallsService } from './halls.service';
 
 @Controller()

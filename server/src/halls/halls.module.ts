@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+
 import { ExhibitionsModule } from '../exhibitions/exhibitions.module';
 import { HallsController } from './halls.controller';
 import { HallsRepository } from './halls.repository';

@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+
 import type { PageQuery } from '../common/common.dto';
 import { PAGE_ROW_LIMIT } from '../common/paging';
 import { Database } from '../database/database';

@@ -1,5 +1,6 @@
 import { validateSpecialHours } from '@hallway/core';
 import { Injectable, NotFoundException } from '@nestjs/common';
+
 import { assertUnchanged, requireFound } from '../common/assertions';
 import type { PageQuery } from '../common/common.dto';
 import { assertValid, FieldErrorsException } from '../common/field-errors';
@@ -8,10 +9,10 @@ import { toPage } from '../common/paging';
 import { Database } from '../database/database';
 import { ExhibitionEditingService } from '../exhibitions/exhibition-editing.service';
 import { ExhibitionsService } from '../exhibitions/exhibitions.service';
+import type { Hall, HallPage } from './dto/hall.dto';
 import type { HallDetail } from './dto/hall-detail.dto';
 import type { CreateHall, UpdateHall } from './dto/hall-input.dto';
-import type { Hall, HallPage } from './dto/hall.dto';
-import { HallsRepository, type HallFields } from './halls.repository';
+import { type HallFields, HallsRepository } from './halls.repository';
 import { getDefaultTimeZone, isIanaTimeZone } from './time-zones';
 
 const HALL_DEFAULTS = {

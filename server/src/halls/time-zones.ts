@@ -1,5 +1,6 @@
 import lookUpTimeZone from '@photostructure/tz-lookup';
 import { isTimeZone } from 'class-validator';
+
 import type { Hall } from './dto/hall.dto';
 
 const validTimeZones = new Set<string>();

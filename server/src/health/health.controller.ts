@@ -1,4 +1,5 @@
 import { Controller, Get } from '@nestjs/common';
+
 import { Access } from '../auth/access';
 import { Health } from './dto/health.dto';
 import { HealthRepository } from './health.repository';

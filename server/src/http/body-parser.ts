@@ -1,6 +1,7 @@
 import { HttpException, HttpStatus } from '@nestjs/common';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import type { ErrorRequestHandler } from 'express';
+
 import { FieldErrorsException } from '../common/field-errors';
 
 /** Above the largest valid record: a hall with every list and text at its limit. */

@@ -1,4 +1,5 @@
 import type { Server } from 'node:http';
+
 import type { RequestHandler } from 'express';
 
 /** Once the server is closing, ends each keep-alive connection after its current response. */

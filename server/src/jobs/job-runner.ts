@@ -1,12 +1,13 @@
 import {
+  type BeforeApplicationShutdown,
   Inject,
   Injectable,
-  type BeforeApplicationShutdown,
   type OnApplicationBootstrap,
 } from '@nestjs/common';
 import { Logger as WorkerLogger, run, type Runner } from 'graphile-worker';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
+
 import { SessionsService } from '../auth/sessions.service';
 import { SignInCodesService } from '../auth/sign-in-codes.service';
 import { CONFIG, type Config } from '../config/config';

@@ -1,6 +1,7 @@
 import { createTransport, type Transporter } from 'nodemailer';
+
 import type { Config } from '../config/config';
-import { RecipientRejectedError, type Mail, type MailSender } from './mail-sender';
+import { type Mail, type MailSender, RecipientRejectedError } from './mail-sender';
 
 /** Below the app's request timeout, so that the visitor sees the 503. */
 const SMTP_TIMEOUT_MS = 8_000;

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+
 import { NotificationsRepository } from './notifications.repository';
 import { NotificationsService } from './notifications.service';
 

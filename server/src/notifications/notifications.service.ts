@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+
 import { NotificationsRepository } from './notifications.repository';
 
 @Injectable()

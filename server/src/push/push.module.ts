@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+
 import { PushRepository } from './push.repository';
 import { PushService } from './push.service';
 

@@ -1,9 +1,11 @@
 import { createHash } from 'node:crypto';
+
 import { Inject, Injectable } from '@nestjs/common';
+
 import { Database } from '../database/database';
 import type { PushBatch } from '../jobs/task-names';
+import { type PendingPush, PushRepository } from './push.repository';
 import { PUSH_SENDER, type PushSender } from './push-sender';
-import { PushRepository, type PendingPush } from './push.repository';
 
 @Injectable()
 export class PushService {

@@ -1,7 +1,8 @@
-import { HttpStatus } from '@nestjs/common';
 import type { PushMessage, PushSender } from './push-sender';
 
 const DEFAULT_TIMEOUT_MS = 5_000;
+/** The relay's answer for a token that is no longer valid, which a retry cannot change. */
+const INVALID_TOKEN_STATUS = 410;
 
 /** POSTs each push to the operator's relay. */
 export class WebhookPushSender implements PushSender {
@@ -20,8 +21,7 @@ export class WebhookPushSender implements PushSender {
     });
     // Reading the body releases the connection for reuse.
     await response.arrayBuffer();
-    // 410 means that the token is no longer valid, which a retry cannot change.
-    if (!response.ok && response.status !== HttpStatus.GONE) {
+    if (!response.ok && response.status !== INVALID_TOKEN_STATUS) {
       throw new Error(`The push relay responded with status ${response.status}`);
     }
   }

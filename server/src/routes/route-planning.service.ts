@@ -1,11 +1,12 @@
 import { getTimeZoneConflict, planRoute, scheduleRoute, validateDayOptions } from '@hallway/core';
 import { Injectable } from '@nestjs/common';
+
 import { assertValid } from '../common/field-errors';
 import type { Exhibition } from '../exhibitions/dto/exhibition.dto';
 import { ExhibitionsService } from '../exhibitions/exhibitions.service';
+import type { Route } from './dto/route.dto';
 import type { PlanRequest } from './dto/route-input.dto';
 import type { RoutePlan } from './dto/route-plan.dto';
-import type { Route } from './dto/route.dto';
 
 @Injectable()
 export class RoutePlanningService {

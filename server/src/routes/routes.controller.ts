@@ -9,11 +9,12 @@ import {
   Patch,
   Post,
 } from '@nestjs/common';
+
 import { CurrentUserId } from '../auth/access';
 import { IdParams } from '../common/common.dto';
+import { Route, RouteList } from './dto/route.dto';
 import { CreateRoute, PlanRequest, UpdateRoute } from './dto/route-input.dto';
 import { RoutePlan } from './dto/route-plan.dto';
-import { Route, RouteList } from './dto/route.dto';
 import { RoutePlanningService } from './route-planning.service';
 import { RoutesService } from './routes.service';
 

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+
 import { ExhibitionsModule } from '../exhibitions/exhibitions.module';
 import { UsersModule } from '../users/users.module';
 import { RoutePlanningService } from './route-planning.service';

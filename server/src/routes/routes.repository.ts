@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+
 import { Database } from '../database/database';
 import type { Route } from './dto/route.dto';
 

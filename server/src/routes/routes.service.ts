@@ -1,13 +1,14 @@
 import { getAvailability, MAX_ROUTES_PER_USER } from '@hallway/core';
 import { Injectable, NotFoundException } from '@nestjs/common';
+
 import { assertWithinLimit, requireFound } from '../common/assertions';
 import { mergeFields } from '../common/merge-fields';
 import { ExhibitionsService } from '../exhibitions/exhibitions.service';
 import { UsersService } from '../users/users.service';
-import type { CreateRoute, UpdateRoute } from './dto/route-input.dto';
 import type { Route, RouteList } from './dto/route.dto';
+import type { CreateRoute, UpdateRoute } from './dto/route-input.dto';
 import { RoutePlanningService } from './route-planning.service';
-import { RoutesRepository, type RouteFields, type RouteRow } from './routes.repository';
+import { type RouteFields, type RouteRow, RoutesRepository } from './routes.repository';
 
 @Injectable()
 export class RoutesService {

@@ -9,6 +9,7 @@ import {
   Put,
   Query,
 } from '@nestjs/common';
+
 import { CurrentUserId } from '../auth/access';
 import { DateQuery, IdParams } from '../common/common.dto';
 import { SavedExhibitionList, VisitRequest } from './dto/saved.dto';

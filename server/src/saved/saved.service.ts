@@ -1,5 +1,6 @@
 import { MAX_SAVED_PER_USER } from '@hallway/core';
 import { Injectable } from '@nestjs/common';
+
 import { assertWithinLimit } from '../common/assertions';
 import { ExhibitionsService } from '../exhibitions/exhibitions.service';
 import { UsersService } from '../users/users.service';

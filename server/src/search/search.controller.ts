@@ -1,4 +1,5 @@
 import { Controller, Get, Query } from '@nestjs/common';
+
 import { Access } from '../auth/access';
 import { SearchQuery, SearchResult } from './dto/search.dto';
 import { SearchService } from './search.service';

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+
 import { SearchController } from './search.controller';
 import { SearchRepository } from './search.repository';
 import { SearchService } from './search.service';

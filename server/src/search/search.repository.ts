@@ -1,12 +1,13 @@
 import { Injectable } from '@nestjs/common';
+
 import { ARTIST_COLUMNS } from '../artists/artists.repository';
 import type { Artist } from '../artists/dto/artist.dto';
 import { Database } from '../database/database';
 import { createSearchCondition } from '../database/search-condition';
 import {
   EXHIBITION_COLUMNS,
-  IS_CURRENT_OR_UPCOMING,
   type ExhibitionRow,
+  IS_CURRENT_OR_UPCOMING,
 } from '../exhibitions/exhibition-row';
 import type { PlacedHall } from '../halls/dto/hall.dto';
 import { HALL_COLUMNS } from '../halls/hall-columns';

@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+
 import { getSearchTerms } from '../database/search-condition';
 import { toExhibition } from '../exhibitions/exhibition-row';
 import type { SearchQuery, SearchResult } from './dto/search.dto';

@@ -1,5 +1,6 @@
 import { MAX_DISPLAY_NAME_LENGTH } from '@hallway/core';
 import { Injectable, UnauthorizedException } from '@nestjs/common';
+
 import type { Session } from '../auth/access';
 import { Database } from '../database/database';
 import type { UpdateUser, User } from './dto/user.dto';

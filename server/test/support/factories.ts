@@ -1,22 +1,24 @@
 import { randomUUID } from 'node:crypto';
+
 import {
   addDays,
-  EARTH_RADIUS_METERS,
   type Coordinates,
+  EARTH_RADIUS_METERS,
   type Hours,
   type WeeklyHours,
 } from '@hallway/core';
+
 import { ArtistsService } from '../../src/artists/artists.service';
-import type { CreateArtist } from '../../src/artists/dto/artist-input.dto';
 import type { Artist } from '../../src/artists/dto/artist.dto';
+import type { CreateArtist } from '../../src/artists/dto/artist-input.dto';
+import type { EditorExhibition } from '../../src/exhibitions/dto/exhibition.dto';
 import type {
   CreateExhibition,
   UpdateExhibition,
 } from '../../src/exhibitions/dto/exhibition-input.dto';
-import type { EditorExhibition } from '../../src/exhibitions/dto/exhibition.dto';
 import { ExhibitionEditingService } from '../../src/exhibitions/exhibition-editing.service';
-import type { CreateHall } from '../../src/halls/dto/hall-input.dto';
 import type { Hall } from '../../src/halls/dto/hall.dto';
+import type { CreateHall } from '../../src/halls/dto/hall-input.dto';
 import { HallsService } from '../../src/halls/halls.service';
 import type { CreateRoute, PlanRequest } from '../../src/routes/dto/route-input.dto';
 import type { TestApplication } from './test-application';

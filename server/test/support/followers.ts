@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+
 import { expect } from 'vitest';
+
 import type { FeedItem } from '../../src/feed/dto/feed.dto';
 import type { FollowTarget } from '../../src/follows/dto/follow.dto';
 import type { Account, TestApplication } from './test-application';

@@ -1,4 +1,5 @@
 import type { TestProject } from 'vitest/node';
+
 import { migrateDatabase } from '../../src/database/migrate';
 import { createScratchDatabase } from './scratch-database';
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+
 import { Client } from 'pg';
 
 const SERVER_URL = process.env.TEST_DATABASE_URL || 'postgres://postgres@127.0.0.1:5432/postgres';

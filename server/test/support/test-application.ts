@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
+
 import type { Type } from '@nestjs/common';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import supertest, { type Test } from 'supertest';
 import { afterAll, beforeAll, inject, onTestFinished } from 'vitest';
-import { createApplication, type Adapters } from '../../src/application';
+
+import { type Adapters, createApplication } from '../../src/application';
 import { SessionsService } from '../../src/auth/sessions.service';
-import { loadConfig, type Config } from '../../src/config/config';
+import { type Config, loadConfig } from '../../src/config/config';
 import { Database } from '../../src/database/database';
 import type { Mail } from '../../src/mail/mail-sender';
 import type { PushMessage } from '../../src/push/push-sender';

@@ -1,5 +1,6 @@
 import { MAX_DESCRIPTION_LENGTH, MAX_NAME_LENGTH } from '@hallway/core';
 import { IntersectionType, PartialType } from '@nestjs/swagger';
+
 import { VersionCheck } from '../../common/common.dto';
 import { Optional, TextField } from '../../common/fields';
 

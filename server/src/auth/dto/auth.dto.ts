@@ -1,5 +1,6 @@
 import { MAX_EMAIL_LENGTH, SIGN_IN_CODE_LENGTH } from '@hallway/core';
 import { isEmail } from 'class-validator';
+
 import { TextField, TransformText } from '../../common/fields';
 import { User } from '../../users/dto/user.dto';
 

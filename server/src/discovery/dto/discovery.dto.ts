@@ -1,5 +1,6 @@
 import type { Bounds } from '@hallway/core';
 import { Transform } from 'class-transformer';
+
 import { DateQuery } from '../../common/common.dto';
 import { Field, LatitudeField, LongitudeField, ParseNumber } from '../../common/fields';
 import { Exhibition } from '../../exhibitions/dto/exhibition.dto';

@@ -6,6 +6,7 @@ import {
   MIN_DISTRICT_ZOOM,
 } from '@hallway/core';
 import { IntersectionType, PartialType } from '@nestjs/swagger';
+
 import { VersionCheck } from '../../common/common.dto';
 import {
   LatitudeField,

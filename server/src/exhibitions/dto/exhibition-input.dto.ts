@@ -11,6 +11,7 @@ import {
 } from '@hallway/core';
 import { ApiPropertyOptional, IntersectionType, PartialType } from '@nestjs/swagger';
 import { Transform } from 'class-transformer';
+
 import { PageQuery, VersionCheck } from '../../common/common.dto';
 import {
   BooleanField,
@@ -97,7 +98,9 @@ export class FollowerCountQuery {
 
   @ApiPropertyOptional({ type: String, description: 'Comma-separated IDs' })
   @Optional()
-  @Transform(({ value }) => (typeof value === 'string' ? value.split(',').filter(Boolean) : value))
+  @Transform(({ value }: { value: unknown }) =>
+    typeof value === 'string' ? value.split(',').filter(Boolean) : value,
+  )
   @IdListField({ maxItems: MAX_ARTISTS_PER_EXHIBITION })
   artistIds?: string[];
 

@@ -1,4 +1,5 @@
 import type { WeeklyHours } from '@hallway/core';
+
 import { ArtistSummary } from '../../artists/dto/artist.dto';
 import { Availability, WeeklyHoursField } from '../../common/hours.dto';
 import { Hall, PlacedHall } from '../../halls/dto/hall.dto';

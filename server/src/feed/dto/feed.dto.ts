@@ -1,6 +1,6 @@
 import { IdField } from '../../common/fields';
 import { Exhibition } from '../../exhibitions/dto/exhibition.dto';
-import { TargetTypeField, type TargetType } from '../../follows/dto/follow.dto';
+import { type TargetType, TargetTypeField } from '../../follows/dto/follow.dto';
 
 export class FeedItem {
   exhibitionId!: string;

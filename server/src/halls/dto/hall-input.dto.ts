@@ -11,6 +11,7 @@ import {
   type WeeklyHours,
 } from '@hallway/core';
 import { IntersectionType, PartialType } from '@nestjs/swagger';
+
 import { VersionCheck } from '../../common/common.dto';
 import {
   DateListField,

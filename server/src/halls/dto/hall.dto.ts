@@ -1,5 +1,6 @@
 import type { WeeklyHours } from '@hallway/core';
 import { OmitType } from '@nestjs/swagger';
+
 import { SpecialHours, WeeklyHoursField } from '../../common/hours.dto';
 
 export class Hall {

@@ -8,6 +8,7 @@ import {
   MIN_VISIT_MINUTES,
 } from '@hallway/core';
 import { OmitType, PartialType } from '@nestjs/swagger';
+
 import {
   BooleanField,
   DateField,

@@ -1,4 +1,5 @@
 import { MAX_SEARCH_QUERY_LENGTH } from '@hallway/core';
+
 import { Artist } from '../../artists/dto/artist.dto';
 import { DateQuery } from '../../common/common.dto';
 import { TextField } from '../../common/fields';

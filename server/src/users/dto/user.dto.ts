@@ -1,4 +1,5 @@
 import { MAX_DISPLAY_NAME_LENGTH, MAX_PUSH_TOKEN_LENGTH } from '@hallway/core';
+
 import { BooleanField, Nullable, Optional, TextField } from '../../common/fields';
 
 export class User {
