@@ -1,5 +1,7 @@
 import { join } from 'node:path';
+
 import { beforeEach, describe, expect, it } from 'vitest';
+
 import { SERVER_DIRECTORY } from '../src/config/server-directory';
 import { GazetteerService } from '../src/gazetteer/gazetteer.service';
 import { loadBundledGazetteer } from '../src/gazetteer/loading/load-bundled-gazetteer';

@@ -1,5 +1,7 @@
 import { join } from 'node:path';
+
 import { beforeEach, describe, expect, it } from 'vitest';
+
 import { SERVER_DIRECTORY } from '../src/config/server-directory';
 import { useCatalogImport } from './support/catalog-import';
 import { useTemporaryFiles } from './support/temporary-files';

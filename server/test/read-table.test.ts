@@ -1,5 +1,6 @@
 import { encode } from 'iconv-lite';
 import { describe, expect, it } from 'vitest';
+
 import { readTable } from '../src/catalog-import/table/read-table';
 import { useTemporaryFiles } from './support/temporary-files';
 
@@ -59,6 +60,7 @@ describe('readTable', () => {
 
   it.each([
     ['an empty file', '', 'No header row found'],
+    ['a header without rows', 'name,start_date\n', 'no rows below its header'],
     ['a missing column', 'name,description\nA,x', 'row 1 lacks the columns: start_date'],
     ['a repeated column', 'name,start_date,Name\nA,x,B', 'has the column name twice'],
   ])('refuses %s', async (_, content, expectedMessage) => {

@@ -33,11 +33,11 @@ export class ArtistResolver {
   async resolveArtistIds(row: TableRow): Promise<string[]> {
     const artistIds = new Set<string>();
     for (const name of this.readNames(row)) {
-      const [storedArtist, ...namesakes] = this.storedArtists.findItems(name);
-      if (namesakes.length > 0) {
+      const storedArtists = this.storedArtists.findItems(name);
+      if (storedArtists.length > 1) {
         row.addError(COLUMN, `Several artists are named "${name}". Rename one of them.`);
       }
-      artistIds.add(storedArtist?.id ?? (await this.getNewArtistId(name)));
+      artistIds.add(storedArtists.at(0)?.id ?? (await this.getNewArtistId(name)));
     }
     return [...artistIds];
   }

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+
 import { ArtistsModule } from '../artists/artists.module';
 import { ExhibitionsModule } from '../exhibitions/exhibitions.module';
 import { HallsModule } from '../halls/halls.module';

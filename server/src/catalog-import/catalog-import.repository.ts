@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+
 import { Database } from '../database/database';
 
 export interface StoredHall {

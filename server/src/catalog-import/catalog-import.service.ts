@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+
 import { FieldErrorsException } from '../common/field-errors';
 import { Database } from '../database/database';
 import { CatalogImportRepository } from './catalog-import.repository';

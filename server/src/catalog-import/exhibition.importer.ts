@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+
 import { ArtistsService } from '../artists/artists.service';
 import { validateInput } from '../common/validation';
 import { CreateExhibition } from '../exhibitions/dto/exhibition-input.dto';

@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+
 import { validateInput } from '../common/validation';
 import { CreateHall } from '../halls/dto/hall-input.dto';
 import { HallsService } from '../halls/halls.service';

@@ -1,9 +1,10 @@
 import { parseArgs } from 'node:util';
+
 import { CatalogImportModule } from '../catalog-import/catalog-import.module';
 import {
   CatalogImportService,
-  RECORD_TYPES,
   type ImportSummary,
+  RECORD_TYPES,
 } from '../catalog-import/catalog-import.service';
 import { DATE_ORDERS } from '../catalog-import/cells/parse-date';
 import { runWithModule } from './command-context';

@@ -1,4 +1,5 @@
 import { Controller, Get, Query } from '@nestjs/common';
+
 import { Access } from '../auth/access';
 import { GeocodeQuery, GeocodeResultList } from './dto/geocode.dto';
 import { GazetteerService } from './gazetteer.service';

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+
 import { GazetteerController } from './gazetteer.controller';
 import { GazetteerRepository } from './gazetteer.repository';
 import { GazetteerService } from './gazetteer.service';

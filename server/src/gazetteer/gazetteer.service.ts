@@ -1,9 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import findTimeZone from '@photostructure/tz-lookup';
+
 import type { GeocodeResult } from './dto/geocode.dto';
 import { GazetteerRepository } from './gazetteer.repository';
 import type { Location } from './gazetteer.types';
-import { tokenizeAddress, type Token } from './matching/address-tokens';
+import { type Token, tokenizeAddress } from './matching/address-tokens';
 import { isInQueriedArea, matchHall, matchImportedAddress } from './matching/known-addresses';
 import { getPhrases, type NameMatch } from './matching/phrases';
 import { selectEntries } from './matching/select-entries';

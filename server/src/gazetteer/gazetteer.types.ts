@@ -1,4 +1,5 @@
 import type { Coordinates } from '@hallway/core';
+
 import type { GeocodeResult } from './dto/geocode.dto';
 
 export type Location = Omit<GeocodeResult, 'timeZone'>;

@@ -1,6 +1,7 @@
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+
 import { afterAll } from 'vitest';
 
 /** Returns a function that writes a file and returns its path. The files are removed at the end. */

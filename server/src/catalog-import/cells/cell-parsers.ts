@@ -1,4 +1,4 @@
-import { parseDate, parseDateList, type DateOrder } from './parse-date';
+import { type DateOrder, parseDate, parseDateList } from './parse-date';
 import { parseHours } from './parse-hours';
 
 export type CellParsers = ReturnType<typeof createCellParsers>;

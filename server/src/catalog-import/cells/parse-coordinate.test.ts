@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+
 import { parseCoordinate } from './parse-coordinate';
 
 describe('parseCoordinate', () => {

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+
 import { parseDate, parseDateList } from './parse-date';
 
 describe('parseDate', () => {

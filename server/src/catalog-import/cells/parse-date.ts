@@ -1,5 +1,6 @@
 import { addDays, getDayDifference } from '@hallway/core';
 import moment from 'moment';
+
 import { InvalidCellError } from '../import-errors';
 
 export const DATE_ORDERS = ['day-first', 'month-first'] as const;

@@ -1,5 +1,6 @@
-import { validateHours, type Hours } from '@hallway/core';
+import { type Hours, validateHours } from '@hallway/core';
 import moment from 'moment';
+
 import { InvalidCellError } from '../import-errors';
 
 const CLOSED_WORDS = new Set(['closed', '휴관', '휴무']);

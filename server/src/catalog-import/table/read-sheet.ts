@@ -1,9 +1,11 @@
 import { readFile, stat } from 'node:fs/promises';
 import { extname } from 'node:path';
+
 import { detect } from 'chardet';
-import { parse, type Options as CsvOptions } from 'csv-parse/sync';
+import { type Options as CsvOptions, parse } from 'csv-parse/sync';
 import { decode } from 'iconv-lite';
-import readWorkbook from 'read-excel-file/node';
+import readWorkbook, { type Row } from 'read-excel-file/node';
+
 import { InvalidFileError } from '../import-errors';
 import { findHeader, MAX_HEADER_ROW_NUMBER, type TableColumns } from './find-header';
 
@@ -43,7 +45,7 @@ function parseCsv(bytes: Buffer, columns: TableColumns, encoding?: string): stri
 }
 
 /** A date cell has no time zone; the library returns its wall-clock value as UTC. */
-function formatCell(cell: unknown): string {
+function formatCell(cell: Row[number]): string {
   return cell instanceof Date ? cell.toISOString() : String(cell ?? '');
 }
 
@@ -51,6 +53,11 @@ async function parseWorkbook(bytes: Buffer, columns: TableColumns): Promise<stri
   const sheets = (await readWorkbook(bytes)).map(({ data }) =>
     data.map((row) => row.map(formatCell)),
   );
+  const hasCompleteHeader = (rows: string[][]) =>
+    columns.required.every((column) => findHeader(rows, columns).columns.includes(column));
+  if (sheets.filter(hasCompleteHeader).length > 1) {
+    throw new Error('Several worksheets have the required columns. Save each as its own file.');
+  }
   return selectByHeader(sheets, (rows) => rows, columns) ?? [];
 }
 

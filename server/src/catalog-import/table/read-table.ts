@@ -67,10 +67,12 @@ export async function readTable(
   const labels = sheet[header.rowIndex] ?? [];
   const isDataRow = (cells: string[], rowIndex: number) =>
     rowIndex > header.rowIndex && cells.some((text, index) => text && text !== labels[index]);
+  const rows = sheet.flatMap((cells, rowIndex) =>
+    isDataRow(cells, rowIndex) ? [createRow(rowIndex + 1, cells, header)] : [],
+  );
+  if (rows.length === 0) throw new InvalidFileError('The file has no rows below its header.');
   return {
-    rows: sheet.flatMap((cells, rowIndex) =>
-      isDataRow(cells, rowIndex) ? [createRow(rowIndex + 1, cells, header)] : [],
-    ),
+    rows,
     ignoredLabels: labels.filter((label, index) => label && !header.columns[index]),
   };
 }

@@ -1,4 +1,5 @@
 import { MAX_ADDRESS_LENGTH } from '@hallway/core';
+
 import { TextField } from '../../common/fields';
 
 export class GeocodeQuery {

@@ -1,7 +1,9 @@
 import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+
 import { parse } from 'csv-parse/sync';
+
 import { SERVER_DIRECTORY } from '../../config/server-directory';
 
 /** Increment after a change to getNameKey or createBundledEntries, so that databases reload. */
@@ -31,7 +33,7 @@ const readJson = <Column extends string>(path: string): Records<Column> =>
   JSON.parse(readFileSync(path, 'utf8')) as Records<Column>;
 
 const readCsv = <Column extends string>(path: string): Records<Column> =>
-  parse(readFileSync(path), { columns: true }) as Records<Column>;
+  parse<Record<Column, string>>(readFileSync(path), { columns: true });
 
 export function readBundledFiles(): BundledFiles {
   return {

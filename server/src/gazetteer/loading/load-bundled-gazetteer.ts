@@ -38,6 +38,6 @@ export async function loadBundledGazetteer(databaseUrl: string): Promise<void> {
       await database.query('INSERT INTO gazetteer_version VALUES ($1)', [checksum]);
     });
   } finally {
-    await database.close();
+    await database.onApplicationShutdown();
   }
 }

@@ -1,8 +1,10 @@
 import { createReadStream } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
+
 import { Injectable } from '@nestjs/common';
 import { isLatitude, isLongitude } from 'class-validator';
 import { parse } from 'csv-parse';
+
 import { Database } from '../../database/database';
 import { GazetteerRepository } from '../gazetteer.repository';
 import type { ImportedAddress } from '../gazetteer.types';

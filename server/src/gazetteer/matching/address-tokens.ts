@@ -10,10 +10,10 @@ const CJK_CHARACTERS = String.raw`\p{sc=Hangul}\p{sc=Han}\p{sc=Hiragana}\p{sc=Ka
 const CJK_PATTERN = new RegExp(`[${CJK_CHARACTERS}]`, 'u');
 const TOKEN_PATTERN = new RegExp(
   [
-    String.raw`(\d+)(?:st|nd|rd|th)\b`,
-    String.raw`(\d+)(?=[가-힣]?길|[a-z]{0,4}[- ]?gil\b)`,
+    String.raw`(?<ordinal>\d+)(?:st|nd|rd|th)\b`,
+    String.raw`\d+(?=[가-힣]?길|[a-z]{0,4}[- ]?gil\b)`,
     // 12, 12b, 85-7, and the parts of British and Canadian postcodes
-    String.raw`(\d+(?:-\d+)*(?:[a-z]{1,2}\d?\b)?|[a-z]{1,2}\d{1,2}[a-z]?\b)`,
+    String.raw`(?<number>\d+(?:-\d+)*(?:[a-z]{1,2}\d?\b)?|[a-z]{1,2}\d{1,2}[a-z]?\b)`,
     // These scripts are often written without spaces, so a name can start at any character.
     `[${CJK_CHARACTERS}]`,
     String.raw`(?:(?![${CJK_CHARACTERS}])[\p{L}\p{M}])+`,
@@ -76,9 +76,9 @@ function attachNumbers(text: string): string {
 export function tokenizeAddress(address: string): Token[] {
   const segments = attachNumbers(foldText(address)).split(/[,;()、\n]/);
   return segments.flatMap((segment, segmentIndex) =>
-    Array.from(segment.matchAll(TOKEN_PATTERN), ([text, ordinal, , number]) => ({
-      text: ordinal ?? ABBREVIATION_BY_WORD.get(text) ?? text,
-      isNumber: number !== undefined,
+    Array.from(segment.matchAll(TOKEN_PATTERN), ({ 0: text, groups }) => ({
+      text: groups?.ordinal ?? ABBREVIATION_BY_WORD.get(text) ?? text,
+      isNumber: groups?.number !== undefined,
       segmentIndex,
     })),
   );

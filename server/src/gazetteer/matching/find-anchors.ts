@@ -37,12 +37,15 @@ function getUnexplainedTokens({ tokens, relatedMatches }: Candidate, start: numb
 function startsWesternName({ match, tokens, relatedMatches }: Candidate): boolean {
   if (isCjkText(match.key)) return false;
 
-  const previous = tokens[match.startIndex - 1];
-  const secondPrevious = tokens[match.startIndex - 2];
+  const precedingTokens = tokens.slice(0, match.startIndex);
+  const previous = precedingTokens.at(-1);
+  const secondPrevious = precedingTokens.at(-2);
   if (!previous || previous.segmentIndex !== tokens[match.startIndex]?.segmentIndex) return true;
 
   const followsStreet = GENERIC_WORDS.has(previous.text) && secondPrevious?.isNumber === false;
-  const followsDutchPostcode = /^\d{4} [a-z]{2}$/.test(`${secondPrevious?.text} ${previous.text}`);
+  const followsDutchPostcode = /^\d{4} [a-z]{2}$/.test(
+    `${secondPrevious?.text ?? ''} ${previous.text}`,
+  );
   const followsRelatedName = relatedMatches.some((other) => other.endIndex === match.startIndex);
   return previous.isNumber || followsStreet || followsDutchPostcode || followsRelatedName;
 }

@@ -1,6 +1,7 @@
 import { getDistanceMeters } from '@hallway/core';
+
 import type { ImportedAddress, KnownAddress, LocatedEntry, Location } from '../gazetteer.types';
-import { tokenizeAddress, type Token } from './address-tokens';
+import { type Token, tokenizeAddress } from './address-tokens';
 import type { StreetLine } from './street-line';
 
 /** How far a known address may lie from the entry that the rest of the address resolves to. */

@@ -1,4 +1,5 @@
 import { getDistanceMeters } from '@hallway/core';
+
 import type { LocatedEntry } from '../gazetteer.types';
 import type { Token } from './address-tokens';
 import { areInSameCity, containsEntry, getCountryCode } from './area-path';
