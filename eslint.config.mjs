@@ -109,6 +109,7 @@ export default defineConfig(
     'test-results/',
     '**/coverage/',
     '**/dist/',
+    '**/dist-dev/',
     '**/*.generated.ts',
   ]),
   js.configs.recommended,
@@ -205,5 +206,24 @@ export default defineConfig(
     // Playwright requires a fixture's first parameter to be an object pattern.
     files: ['e2e/**'],
     rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
+  {
+    // React Navigation's root param list is declared by merging into a global namespace.
+    files: ['src/navigation/types.ts'],
+    rules: {
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
+      '@typescript-eslint/no-namespace': ['error', { allowDeclarations: true }],
+    },
+  },
+  {
+    // DTO classes only carry decorators and have no methods, so plain objects can stand for them.
+    files: ['server/src/**'],
+    rules: {
+      '@typescript-eslint/no-misused-spread': 'off',
+      '@typescript-eslint/no-unsafe-class-instance-assignment': 'off',
+    },
   },
 );

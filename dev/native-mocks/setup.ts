@@ -1,8 +1,11 @@
-import { NativeModules } from 'react-native';
+import { Linking, NativeModules } from 'react-native';
 
 import { NATIVE_MODULES } from './nativeModules';
 
 Object.assign(NativeModules, NATIVE_MODULES);
+
+// The preset's mock resolves to undefined, whereas both platforms resolve to null.
+jest.mocked(Linking.getInitialURL).mockResolvedValue(null);
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest'),

@@ -6,7 +6,7 @@ export const links: LinkService = {
   async openUrl(url) {
     await Linking.openURL(url);
   },
-  getInitialUrl: async () => (await Linking.getInitialURL()) ?? null,
+  getInitialUrl: () => Linking.getInitialURL(),
   subscribe(listener) {
     const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
     return () => subscription.remove();
