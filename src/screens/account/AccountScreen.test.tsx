@@ -51,7 +51,7 @@ test('applies the chosen theme to the system', async () => {
   await pressButton(/^Theme/);
   await pressButton('Dark');
 
-  await waitFor(() => expect(device.getState().colorScheme).toBe('dark'));
+  await waitFor(() => expect(device.getState().colorSchemeOverride).toBe('dark'));
 });
 
 test('exports the data through the share sheet', async () => {

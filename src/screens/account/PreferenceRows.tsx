@@ -9,8 +9,8 @@ import {
   preferredMapAppChanged,
   selectPreferredMapApp,
   selectThemePreference,
-  themePreferenceChanged,
   type ThemePreference,
+  themePreferenceChanged,
 } from '../../store/preferences/preferencesSlice';
 
 const THEME_OPTIONS: { value: ThemePreference; label: string; icon: IconName }[] = [
