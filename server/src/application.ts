@@ -7,7 +7,7 @@ import type { DestinationStream } from 'pino';
 import { InputValidationPipe } from './common/validation';
 import type { Config } from './config/config';
 import { installBodyParser } from './http/body-parser';
-import { createConnectionDrainer } from './http/connection-draining';
+import { ConnectionDrainer } from './http/connection-drainer';
 import { ErrorFilter } from './http/error.filter';
 import { createLogger, createRequestLogger } from './http/logger';
 import { createOpenApiDocument } from './http/openapi';
@@ -40,7 +40,7 @@ export async function createApplication(
 
   app.getHttpServer().keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   app.set('trust proxy', config.trustProxy);
-  app.use(createConnectionDrainer(app.getHttpServer()));
+  app.use(app.get(ConnectionDrainer).trackResponse);
   app.use(createRequestLogger(logger));
   app.use(helmet());
   app.enableCors({ origin: config.corsOrigins });

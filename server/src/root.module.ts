@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 
 import { AppModule } from './app.module';
 import { CONFIG, type Config } from './config/config';
+import { ConnectionDrainer } from './http/connection-drainer';
 import { LOGGER } from './http/logger';
 import { MAIL_SENDER, type MailSender } from './mail/mail-sender';
 import { PUSH_SENDER, type PushSender } from './push/push-sender';
@@ -15,7 +16,7 @@ interface Dependencies {
 }
 
 /** Makes what the entry point passes in available to every module. */
-@Module({ imports: [AppModule] })
+@Module({ imports: [AppModule], providers: [ConnectionDrainer] })
 export class RootModule {
   static register(dependencies: Partial<Dependencies>): DynamicModule {
     const providers = [

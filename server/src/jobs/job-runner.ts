@@ -1,10 +1,13 @@
+import { EventEmitter } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import {
   type BeforeApplicationShutdown,
   Inject,
   Injectable,
   type OnApplicationBootstrap,
 } from '@nestjs/common';
-import { Logger as WorkerLogger, run, type Runner } from 'graphile-worker';
+import { Logger as WorkerLogger, run, type Runner, type WorkerEvents } from 'graphile-worker';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 
@@ -17,22 +20,18 @@ import { PushService } from '../push/push.service';
 import { DELIVER_PUSHES_TASK, PURGE_EXPIRED_TASK, type PushBatch } from './task-names';
 
 const WORKER_COUNT = 2;
+const RESTART_DELAY_MS = 1_000;
 const HOURLY_PURGE_CRONTAB = `17 * * * * ${PURGE_EXPIRED_TASK}`;
 const PINO_LEVELS = { error: 'error', warning: 'warn', info: 'debug', debug: 'trace' } as const;
-
-/** By default, the queue stops for good when a worker loses the database during a job. */
-const REPLACE_WORKER_PLUGIN: GraphileConfig.Plugin = {
-  name: 'ReplaceWorkerPlugin',
-  worker: {
-    middleware: { poolWorkerPrematureExit: (_next, event) => event.replaceWithNewWorker() },
-  },
-};
 
 /** Runs queued and scheduled jobs in every instance. The queue gives each job to one worker. */
 @Injectable()
 export class JobRunner implements OnApplicationBootstrap, BeforeApplicationShutdown {
   private readonly pool: Pool;
-  private runner?: Runner;
+  private runner: Runner | null = null;
+  private workerPoolId: string | null = null;
+  private supervision?: Promise<void>;
+  private isShuttingDown = false;
 
   constructor(
     @Inject(CONFIG) config: Config,
@@ -46,29 +45,63 @@ export class JobRunner implements OnApplicationBootstrap, BeforeApplicationShutd
   }
 
   async onApplicationBootstrap(): Promise<void> {
-    this.runner = await run({
-      pgPool: this.pool,
-      concurrency: WORKER_COUNT,
-      noHandleSignals: true,
-      crontab: HOURLY_PURGE_CRONTAB,
-      preset: { plugins: [REPLACE_WORKER_PLUGIN] },
-      logger: new WorkerLogger(() => (level, message) => this.logger[PINO_LEVELS[level]](message)),
-      taskList: {
-        [DELIVER_PUSHES_TASK]: (payload) => this.push.deliverBatch(payload as PushBatch),
-        [PURGE_EXPIRED_TASK]: () => this.purgeExpiredRecords(),
-      },
-    });
-    this.runner.promise.catch((error: unknown) => this.logger.error(error, 'Job runner stopped'));
+    await this.startRunner();
+    this.supervision = this.superviseRunner();
   }
 
   /** Waits for the running jobs. */
   async beforeApplicationShutdown(): Promise<void> {
-    await this.runner?.stop();
+    this.isShuttingDown = true;
+    await this.stopRunner();
+    await this.supervision;
     await this.pool.end();
   }
 
   async purgeExpiredRecords(): Promise<void> {
     await this.sessions.purgeExpiredSessions();
     await this.codes.purgeExpiredCodes();
+  }
+
+  /** The runner stops when it cannot record a job's result, as when the database is down. */
+  private async superviseRunner(): Promise<void> {
+    const logError = (error: unknown) => this.logger.error({ err: error }, 'Job runner failed');
+    for (;;) {
+      await this.runner?.promise.catch(logError);
+      this.runner = null;
+      if (this.isShuttingDown) return;
+      await sleep(RESTART_DELAY_MS);
+      await this.restartRunner().catch(logError);
+    }
+  }
+
+  private async restartRunner(): Promise<void> {
+    // The stopped runner's jobs would otherwise stay locked for four hours.
+    await this.pool.query('SELECT graphile_worker.force_unlock_workers($1)', [[this.workerPoolId]]);
+    await this.startRunner();
+    if (this.isShuttingDown) await this.stopRunner();
+  }
+
+  private async startRunner(): Promise<void> {
+    const events: WorkerEvents = new EventEmitter();
+    events.on('pool:create', ({ workerPool }) => (this.workerPoolId = workerPool.id));
+    this.runner = await run({
+      pgPool: this.pool,
+      concurrency: WORKER_COUNT,
+      noHandleSignals: true,
+      crontab: HOURLY_PURGE_CRONTAB,
+      events,
+      // Without batching, a failure to record a result is an unhandled rejection.
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+      logger: new WorkerLogger(() => (level, message) => this.logger[PINO_LEVELS[level]](message)),
+      taskList: {
+        [DELIVER_PUSHES_TASK]: (payload) => this.push.deliverBatch(payload as PushBatch),
+        [PURGE_EXPIRED_TASK]: () => this.purgeExpiredRecords(),
+      },
+    });
+  }
+
+  private async stopRunner(): Promise<void> {
+    // stop() rejects for a runner that is already stopping; the supervisor logs the cause.
+    await this.runner?.stop().catch(() => undefined);
   }
 }

@@ -49,8 +49,7 @@ export class NotificationsRepository {
          CASE WHEN has_push
            THEN (row_number() OVER (PARTITION BY has_push ORDER BY id) - 1) / ${PUSH_BATCH_SIZE}
          END
-       FROM recipient
-       ON CONFLICT DO NOTHING`,
+       FROM recipient`,
       [targetIds, exhibitionId],
     );
   }
@@ -58,16 +57,17 @@ export class NotificationsRepository {
   /** One job for each batch with pending pushes. The key replaces a job that is still queued. */
   async enqueuePushJobs(exhibitionId: string): Promise<void> {
     await this.database.query(
-      `SELECT count(graphile_worker.add_job(
-         $2,
-         json_build_object('exhibitionId', $1::uuid, 'batchIndex', push_batch_index),
-         max_attempts => ${MAX_PUSH_ATTEMPTS},
-         job_key => concat_ws(':', $2::text, $1::uuid, push_batch_index)
-       ))
-       FROM (
-         SELECT DISTINCT push_batch_index FROM feed_item
+      `SELECT count(*) FROM graphile_worker.add_jobs(ARRAY(
+         SELECT json_populate_record(NULL::graphile_worker.job_spec, json_build_object(
+           'identifier', $2::text,
+           'payload', json_build_object('exhibitionId', exhibition_id, 'batchIndex', push_batch_index),
+           'max_attempts', ${MAX_PUSH_ATTEMPTS},
+           'job_key', concat_ws(':', $2::text, exhibition_id, push_batch_index)
+         ))
+         FROM feed_item
          WHERE exhibition_id = $1 AND push_batch_index IS NOT NULL
-       ) batch`,
+         GROUP BY exhibition_id, push_batch_index
+       ))`,
       [exhibitionId, DELIVER_PUSHES_TASK],
     );
   }

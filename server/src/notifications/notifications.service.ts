@@ -10,7 +10,10 @@ export class NotificationsService {
     return this.repository.countRecipients(targetIds, exhibitionId);
   }
 
-  /** Call it in the publishing transaction, so that feed items and jobs commit with the edit. */
+  /**
+   * Call it in the transaction that has written the exhibition: feed items and jobs then commit
+   * with the edit, and the row lock keeps two requests from selecting the same recipients.
+   */
   async notifyFollowers(exhibitionId: string, targetIds: string[]): Promise<void> {
     if (targetIds.length === 0) return;
     await this.repository.insertFeedItems(exhibitionId, targetIds);
