@@ -14,6 +14,8 @@ interface DetailRowProps {
   onPress?: () => void;
   /** Shown when `onPress` is set. */
   actionIcon?: IconName;
+  /** Names the action of `onPress` when the label and the value do not. */
+  accessibilityLabel?: string;
   isDestructive?: boolean;
 }
 
@@ -25,6 +27,7 @@ export function DetailRow({
   children,
   onPress,
   actionIcon = 'chevron-right',
+  accessibilityLabel,
   isDestructive = false,
 }: DetailRowProps) {
   const content = (
@@ -47,7 +50,7 @@ export function DetailRow({
     return <View style={[styles.row, children ? styles.controlRow : null]}>{content}</View>;
   }
   return (
-    <Touchable onPress={onPress} style={styles.row}>
+    <Touchable aria-label={accessibilityLabel} onPress={onPress} style={styles.row}>
       {content}
       <View style={styles.actionIcon}>
         <Icon name={actionIcon} size={18} />

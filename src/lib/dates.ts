@@ -44,3 +44,9 @@ export function formatDate(
 export function formatShortDate(date: string, today: string): string {
   return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'short' : 'withYear');
 }
+
+/** "3 Feb – 17 Mar", or one date when both are equal. Years appear as in `formatShortDate`. */
+export function formatDateRange(startDate: string, endDate: string, today: string): string {
+  const dates = startDate === endDate ? [startDate] : [startDate, endDate];
+  return dates.map((date) => formatShortDate(date, today)).join(' – ');
+}

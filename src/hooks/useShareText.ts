@@ -1,0 +1,12 @@
+import { showToast } from '../lib/toast';
+import { useServices, type Services } from '../services/services';
+
+/** Opens the system share sheet, and tells the user when that fails. */
+export function useShareText(): (content: Parameters<Services['shareText']>[0]) => void {
+  const { shareText } = useServices();
+  return (content) => {
+    shareText(content).catch(() => {
+      showToast({ message: 'Sharing didn’t work. Please try again.', isError: true });
+    });
+  };
+}
