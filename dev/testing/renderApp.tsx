@@ -57,7 +57,7 @@ export async function renderApp(options: RenderAppOptions = {}) {
     DateTimePicker: TestDateTimePicker,
     map: {
       MapView: TestMapView,
-      createBasemap: () => ({ sources: {}, layers: [], attribution: null }),
+      createBasemap: () => ({ sources: {}, layers: [], credits: [] }),
     },
   };
 

@@ -11,11 +11,17 @@ import type { ComponentType, ReactElement } from 'react';
 
 import type { ColorScheme, MapPalette } from '../theme/colors';
 
+/** One entry of the attribution that a basemap's provider requires. */
+export interface MapCredit {
+  label: string;
+  url?: string;
+}
+
 /** What the map draws between its plain background and the app's overlays. */
 export interface Basemap {
   sources: Record<string, SourceSpecification>;
   layers: LayerSpecification[];
-  attribution: string | null;
+  credits: MapCredit[];
 }
 
 /** A GeoJSON source with its layers. Each layer's `source` equals the overlay's `id`. */

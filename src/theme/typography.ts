@@ -17,6 +17,7 @@ export const TEXT_STYLES = {
   label: { fontFamily: SEMIBOLD, fontSize: 14, lineHeight: 19 },
   caption: { fontFamily: REGULAR, fontSize: 13, lineHeight: 18 },
   tag: { fontFamily: SEMIBOLD, fontSize: 12, lineHeight: 16 },
+  footnote: { fontFamily: REGULAR, fontSize: 11, lineHeight: 14 },
   meta: { fontFamily: MONO, fontSize: 12, lineHeight: 17 },
 } satisfies Record<string, TextStyle>;
 

@@ -94,6 +94,6 @@ export function createSchematicBasemap(palette: MapPalette): Basemap {
       createFillLayer('water', palette.water),
       createRoadLayer('bridges', palette.road, MAJOR_ROAD),
     ],
-    attribution: SCHEMATIC_ATTRIBUTION,
+    credits: [{ label: SCHEMATIC_ATTRIBUTION }],
   };
 }

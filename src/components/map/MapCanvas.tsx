@@ -6,7 +6,7 @@ import { createMapStyle } from '../../lib/mapStyle';
 import type { MapOverlay, MapViewProps } from '../../services/map';
 import { useServices } from '../../services/services';
 import { useTheme } from '../../theme/theme';
-import { Text } from '../Text';
+import { MapAttribution } from './MapAttribution';
 
 interface MapCanvasProps extends Pick<
   MapViewProps,
@@ -45,19 +45,9 @@ export function MapCanvas({
         isInteractive={isInteractive}
         cameraDurationMs={isMotionReduced ? 0 : CAMERA_DURATION_MS}
       />
-      {basemap.attribution !== null && (
-        <Text
-          variant="meta"
-          maxFontSizeMultiplier={1}
-          style={[styles.attribution, { bottom: bottomInset + 6 }]}
-        >
-          {basemap.attribution}
-        </Text>
+      {basemap.credits.length > 0 && (
+        <MapAttribution credits={basemap.credits} bottomInset={bottomInset} />
       )}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  attribution: { position: 'absolute', left: 18 },
-});

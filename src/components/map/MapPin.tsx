@@ -10,13 +10,21 @@ interface MapPinProps {
   /** A count or a stop number. Without it the pin shows a picture frame. */
   text?: string;
   isSelected?: boolean;
+  /** Adds a ring: the pin stands for several halls. */
+  isCluster?: boolean;
 }
 
-export function MapPin({ accessibilityLabel, text, isSelected = false }: MapPinProps) {
+export function MapPin({
+  accessibilityLabel,
+  text,
+  isSelected = false,
+  isCluster = false,
+}: MapPinProps) {
   const styles = useStyles();
   const color = isSelected ? 'onInverseSurface' : 'onPrimary';
   return (
     <View accessible role="img" aria-label={accessibilityLabel} style={styles.target}>
+      {isCluster && <View style={styles.ring} />}
       <View style={[styles.pin, isSelected && styles.selectedPin]}>
         {text === undefined ? (
           <Icon name="image-frame" size={16} color={color} />
@@ -60,6 +68,13 @@ const useStyles = createStylesHook((colors) => ({
     boxShadow: SHADOWS.card,
   },
   selectedPin: { minWidth: 40, height: 40, backgroundColor: colors.inverseSurface },
+  ring: {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.primary,
+    opacity: 0.3,
+  },
   halo: {
     position: 'absolute',
     width: 38,
