@@ -26,6 +26,7 @@ async function selectTab(name: string) {
 }
 
 beforeAll(() => {
+  jest.useFakeTimers();
   jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(true);
 });
 
