@@ -117,6 +117,15 @@ describe('importing exhibitions', () => {
     expect(createdArtistNames).toEqual(['Ben Oh']);
   });
 
+  it('creates a new artist once when several rows name it', async () => {
+    const rows = ['Tide', 'Ebb'].map((title) => `${title},Annex,Ben Oh,2027-01-16,2027-03-01`);
+    const path = writeFile(['title,hall,artists,start_date,end_date', ...rows].join('\n'));
+
+    await importFile('exhibitions', path);
+
+    expect(await api.database.query('SELECT name FROM artist')).toEqual([{ name: 'Ben Oh' }]);
+  });
+
   it('splits stored artists at a comma', async () => {
     await createArtist(api, { name: 'Ada Roe' });
     await createArtist(api, { name: 'Ben Oh' });

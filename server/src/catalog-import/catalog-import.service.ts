@@ -31,7 +31,7 @@ export interface ImportSummary {
 }
 
 /** The queries of a batch are pipelined on the transaction's connection, to save round trips. */
-const BATCH_SIZE = 100;
+const BATCH_SIZE = 500;
 
 const COLUMN_BY_FIELD = new Map([
   ['hallId', 'hall'],
@@ -94,6 +94,7 @@ export class CatalogImportService {
       await this.repository.acquireImportLock();
       await this.repository.createSavepoint();
       const importRow = await importer.prepareImport(rows, context);
+      await this.repository.forceIndexPlans();
       for (let startIndex = 0; startIndex < rows.length; startIndex += BATCH_SIZE) {
         const batch = rows.slice(startIndex, startIndex + BATCH_SIZE);
         for (const outcome of await importBatch(importRow, batch)) rowCounts[outcome] += 1;
