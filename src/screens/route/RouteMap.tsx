@@ -1,15 +1,22 @@
 import type { Bounds, StartPoint } from '@hallway/core';
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
 import { MapCanvas } from '../../components/map/MapCanvas';
 import { MapPin, PositionDot } from '../../components/map/MapPin';
 import type { MapMarker } from '../../services/map';
 import { useTheme } from '../../theme/theme';
-import { createRouteOverlay, formatStopNumbers, getHallPins, type MapStop } from './routeGeometry';
+import {
+  createRouteOverlay,
+  formatStopNumbers,
+  getRouteBounds,
+  getStopPins,
+  type MapStop,
+} from './routeGeometry';
+import { useRouteCamera } from './useRouteCamera';
 
-const EDGE_PADDING = 26;
-const SIDE_PADDING = 48;
+/** Until the map reports its zoom, only stops in one hall share a pin. */
+const INITIAL_ZOOM = 20;
 
 export interface RouteMapContent {
   startPoint: StartPoint;
@@ -28,25 +35,15 @@ interface RouteMapProps extends RouteMapContent {
 export function RouteMap({
   startPoint,
   stops,
-  bounds: { west, south, east, north },
+  bounds,
   selectedStopNumber,
   topInset,
   bottomInset,
 }: RouteMapProps) {
   const { colors } = useTheme();
   const navigation = useNavigation();
-  const camera = useMemo(
-    () => ({
-      bounds: { west, south, east, north },
-      padding: {
-        top: topInset,
-        right: SIDE_PADDING,
-        bottom: bottomInset + EDGE_PADDING,
-        left: SIDE_PADDING,
-      },
-    }),
-    [west, south, east, north, topInset, bottomInset],
-  );
+  const { camera, focusBounds } = useRouteCamera(bounds, topInset, bottomInset);
+  const [zoom, setZoom] = useState(INITIAL_ZOOM);
   const overlays = useMemo(
     () => [createRouteOverlay([startPoint, ...stops.map(({ hall }) => hall)], colors)],
     [startPoint, stops, colors],
@@ -57,21 +54,34 @@ export function RouteMap({
     coordinates: startPoint,
     element: <PositionDot accessibilityLabel={`Start: ${startPoint.label}`} />,
   };
-  const hallMarkers = getHallPins(stops).map<MapMarker>(({ hall, stopNumbers }) => ({
-    id: hall.id,
-    coordinates: hall,
-    onPress: () => navigation.navigate('Hall', { hallId: hall.id }),
-    element: (
-      <MapPin
-        accessibilityLabel={`Stop ${stopNumbers.join(' and ')}: ${hall.name}`}
-        text={formatStopNumbers(stopNumbers)}
-        isSelected={stopNumbers.some((stopNumber) => stopNumber === selectedStopNumber)}
-      />
-    ),
-  }));
+  const hallMarkers = getStopPins(stops, zoom).map<MapMarker>((pin) => {
+    const stopNumbers = pin.stops.map(({ stopNumber }) => stopNumber);
+    const hallNames = [...new Set(pin.stops.map(({ hall }) => hall.name))];
+    return {
+      id: pin.hall.id,
+      coordinates: pin.hall,
+      onPress: () =>
+        hallNames.length === 1
+          ? navigation.navigate('Hall', { hallId: pin.hall.id })
+          : focusBounds(getRouteBounds(pin.stops.map(({ hall }) => hall))),
+      element: (
+        <MapPin
+          accessibilityLabel={`Stop ${stopNumbers.join(' and ')}: ${hallNames.join(', ')}`}
+          text={formatStopNumbers(stopNumbers)}
+          isSelected={stopNumbers.some((stopNumber) => stopNumber === selectedStopNumber)}
+        />
+      ),
+    };
+  });
   // Later markers are drawn on top, and the earlier stops matter more where pins overlap.
   const markers = [startMarker, ...hallMarkers.reverse()];
   return (
-    <MapCanvas camera={camera} overlays={overlays} markers={markers} bottomInset={bottomInset} />
+    <MapCanvas
+      camera={camera}
+      overlays={overlays}
+      markers={markers}
+      bottomInset={bottomInset}
+      onViewportChange={(viewport) => setZoom(viewport.zoom)}
+    />
   );
 }

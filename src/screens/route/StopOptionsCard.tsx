@@ -1,7 +1,7 @@
 import {
+  type DayOptions,
   MAX_VISIT_MINUTES,
   MIN_VISIT_MINUTES,
-  type DayOptions,
   type StopOptions,
 } from '@hallway/core';
 

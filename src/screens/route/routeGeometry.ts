@@ -1,4 +1,11 @@
-import { estimateLeg, getBoundsAround, type Bounds, type Coordinates } from '@hallway/core';
+import {
+  type Bounds,
+  type Coordinates,
+  EARTH_RADIUS_METERS,
+  estimateLeg,
+  getBoundsAround,
+  getDistanceMeters,
+} from '@hallway/core';
 import type { Feature, LineString } from 'geojson';
 
 import type { MapOverlay } from '../../services/map';
@@ -7,25 +14,42 @@ import type { Colors } from '../../theme/colors';
 const OVERLAY_ID = 'route';
 /** Keeps the camera from zooming to a single point. */
 const POINT_MARGIN_METERS = 40;
+/** In points, as MapLibre defines its zoom levels. */
+const TILE_SIZE = 512;
+/** In points, between the centers of two pins. */
+const MIN_PIN_DISTANCE = 24;
 
 export interface MapStop {
   stopNumber: number;
   hall: Coordinates & { id: string; name: string };
 }
 
-export interface HallPin {
+export interface StopPin {
+  /** The hall of the pin's first stop, which is where the pin is drawn. */
   hall: MapStop['hall'];
-  stopNumbers: number[];
+  stops: MapStop[];
 }
 
-/** Stops in one hall share a pin. */
-export function getHallPins(stops: readonly MapStop[]): HallPin[] {
-  const pins = new Map<string, HallPin>();
-  for (const { hall, stopNumber } of stops) {
-    const previousNumbers = pins.get(hall.id)?.stopNumbers ?? [];
-    pins.set(hall.id, { hall, stopNumbers: [...previousNumbers, stopNumber] });
+function getMetersPerPoint(lat: number, zoom: number): number {
+  const parallelMeters = 2 * Math.PI * EARTH_RADIUS_METERS * Math.cos((lat * Math.PI) / 180);
+  return parallelMeters / (TILE_SIZE * 2 ** zoom);
+}
+
+/** Stops in one hall share a pin, and so do stops whose pins would hide each other at `zoom`. */
+export function getStopPins(stops: readonly MapStop[], zoom: number): StopPin[] {
+  const pins: StopPin[] = [];
+  for (const stop of stops) {
+    const minDistanceMeters = MIN_PIN_DISTANCE * getMetersPerPoint(stop.hall.lat, zoom);
+    const sharedPin = pins.find(
+      ({ hall }) => getDistanceMeters(hall, stop.hall) < minDistanceMeters,
+    );
+    if (sharedPin) {
+      sharedPin.stops.push(stop);
+    } else {
+      pins.push({ hall: stop.hall, stops: [stop] });
+    }
   }
-  return [...pins.values()];
+  return pins;
 }
 
 /** "2", "2–4" or "2, 5". `stopNumbers` is ascending. */

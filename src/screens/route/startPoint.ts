@@ -1,4 +1,4 @@
-import { getDistanceMeters, type Coordinates, type StartPoint } from '@hallway/core';
+import { type Coordinates, getDistanceMeters, type StartPoint } from '@hallway/core';
 
 export const CURRENT_LOCATION_LABEL = 'Current location';
 

@@ -1,20 +1,20 @@
 import { addDays } from '@hallway/core';
-import { memo, useEffect, useMemo, useRef } from 'react';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { memo, useEffect, useMemo, useRef, useState } from 'react';
+import { ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { formatDate } from '../../lib/dates';
-import { RADII, SCREEN_MARGIN } from '../../theme/metrics';
+import { RADII } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/theme';
 
 const DAY_COUNT = 14;
-const CELL_WIDTH = 56;
+const CELL_WIDTH = 50;
 const CELL_GAP = 6;
 const MAX_FONT_SCALE = 1.3;
 
-interface DateStripProps {
+export interface DateStripProps {
   today: string;
   selectedDate: string;
   onSelect: (date: string) => void;
@@ -23,7 +23,7 @@ interface DateStripProps {
 /** The next two weeks, followed by `selectedDate` when that is later. */
 export function DateStrip({ today, selectedDate, onSelect }: DateStripProps) {
   const styles = useStyles();
-  const { width } = useWindowDimensions();
+  const [width, setWidth] = useState<number>();
   const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
   const upcomingDates = useMemo(
@@ -34,7 +34,10 @@ export function DateStrip({ today, selectedDate, onSelect }: DateStripProps) {
   const selectedIndex = dates.indexOf(selectedDate);
 
   useEffect(() => {
-    const cellCenter = SCREEN_MARGIN + selectedIndex * (CELL_WIDTH + CELL_GAP) + CELL_WIDTH / 2;
+    if (width === undefined) {
+      return;
+    }
+    const cellCenter = selectedIndex * (CELL_WIDTH + CELL_GAP) + CELL_WIDTH / 2;
     const x = Math.max(0, cellCenter - width / 2);
     scrollViewRef.current?.scrollTo({ x, animated: !isMotionReduced });
   }, [selectedIndex, width, isMotionReduced]);
@@ -46,6 +49,7 @@ export function DateStrip({ today, selectedDate, onSelect }: DateStripProps) {
       role="radiogroup"
       aria-label="Date"
       showsHorizontalScrollIndicator={false}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       style={styles.strip}
       contentContainerStyle={styles.content}
     >
@@ -90,8 +94,8 @@ const DateCell = memo(function DateCell({ date, isToday, isSelected, onSelect }:
 });
 
 const useStyles = createStylesHook((colors) => ({
-  strip: { flexGrow: 0, flexShrink: 0 },
-  content: { gap: CELL_GAP, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 6 },
+  strip: { flex: 1, borderRadius: RADII.medium },
+  content: { gap: CELL_GAP },
   cell: {
     width: CELL_WIDTH,
     alignItems: 'center',

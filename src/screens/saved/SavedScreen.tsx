@@ -12,7 +12,6 @@ import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SyncRefreshControl } from '../../components/SyncRefreshControl';
 import { SyncStatus } from '../../components/SyncStatus';
 import { useTabBarPadding } from '../../hooks/useBottomPadding';
-import { useDateTimePicker } from '../../hooks/useDateTimePicker';
 import { useLocalNow } from '../../hooks/useNow';
 import { formatDate } from '../../lib/dates';
 import type { TabScreenProps } from '../../navigation/types';
@@ -20,7 +19,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectIsSignedIn } from '../../store/session/sessionSlice';
 import { selectSavedExhibitions } from '../../store/userData/selectors';
 import { SCREEN_MARGIN, SHADOWS } from '../../theme/metrics';
-import { DateStrip } from './DateStrip';
+import { DateSelector } from './DateSelector';
 import { SavedList } from './SavedList';
 import { countOpenExhibitions } from './savedListItems';
 import { SelectedDateContext } from './selectedDateContext';
@@ -80,12 +79,6 @@ function SavedContent({ navigation, savedExhibitions }: SavedContentProps) {
   const [pickedDate, setPickedDate] = useState(today);
   const date = pickedDate < today ? today : pickedDate;
   const openExhibition = useOpenExhibition(navigation, date);
-  const { openPicker, picker } = useDateTimePicker({
-    mode: 'date',
-    value: date,
-    minimumDate: today,
-    onConfirm: setPickedDate,
-  });
   const openCount = countOpenExhibitions(savedExhibitions, date);
   const dateText = date === today ? 'today' : `on ${formatDate(date).toLowerCase()}`;
 
@@ -94,15 +87,10 @@ function SavedContent({ navigation, savedExhibitions }: SavedContentProps) {
       <ScreenHeader
         title={TITLE}
         subtitle={`${openCount} of ${savedExhibitions.length} open ${dateText}`}
-        actions={
-          <>
-            <SearchButton navigation={navigation} />
-            <IconButton icon="calendar-blank-outline" label="Pick a date" onPress={openPicker} />
-          </>
-        }
+        actions={<SearchButton navigation={navigation} />}
       />
       <SyncStatus />
-      <DateStrip today={today} selectedDate={date} onSelect={setPickedDate} />
+      <DateSelector today={today} selectedDate={date} onSelect={setPickedDate} />
       <SelectedDateContext value={date}>
         <SavedList savedExhibitions={savedExhibitions} today={today} onOpen={openExhibition} />
       </SelectedDateContext>
@@ -112,7 +100,6 @@ function SavedContent({ navigation, savedExhibitions }: SavedContentProps) {
         onPress={() => navigation.navigate('RouteBuilder', { date })}
         style={[styles.planButton, { bottom }]}
       />
-      {picker}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { MAX_BREAK_MINUTES, MIN_BREAK_MINUTES, type BreakOptions } from '@hallway/core';
+import { type BreakOptions, MAX_BREAK_MINUTES, MIN_BREAK_MINUTES } from '@hallway/core';
 
 import { CardList } from '../../../components/Card';
 import { DetailRow } from '../../../components/DetailRow';

@@ -9,7 +9,7 @@ import { useServices } from '../../../services/services';
 import { SCREEN_MARGIN } from '../../../theme/metrics';
 import { getStopOptionLabels, getStopOptions } from '../stopOptions';
 import { CandidateRow } from './CandidateRow';
-import { groupCandidates, type Candidate } from './candidates';
+import { type Candidate, groupCandidates } from './candidates';
 import type { StopSelection } from './useStopSelection';
 
 interface CandidateListProps {

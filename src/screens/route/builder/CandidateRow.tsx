@@ -28,7 +28,7 @@ export function CandidateRow({
   const isDateOver = date < useLocalNow(exhibition.hall.timeZone).date;
   const tags = isDateOver ? (
     <TagGroup>
-      <Tag label="That day is over there" />
+      <Tag label="That day has passed there" />
     </TagGroup>
   ) : (
     <StatusTags exhibition={exhibition} date={date}>

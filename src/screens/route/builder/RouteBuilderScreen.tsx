@@ -21,7 +21,7 @@ import { DayCard } from './DayCard';
 import { MoreOptionsSheet } from './MoreOptionsSheet';
 import { StartPointRow } from './StartPointRow';
 import { useDaySettings } from './useDaySettings';
-import { useStopSelection, type BuilderInput } from './useStopSelection';
+import { type BuilderInput, useStopSelection } from './useStopSelection';
 
 const TITLE = 'Route builder';
 

@@ -24,7 +24,9 @@ export function getCandidates(
   ];
 }
 
-/** Initially selected exhibitions come first, and unavailable ones last; so do their regions. */
+const RANKS = { initial: 0, available: 1, visited: 2, unavailable: 3 };
+
+/** The region of the initial selection comes first, then those with the most on offer. */
 export function groupCandidates(
   candidates: readonly Candidate[],
   visitableIds: ReadonlySet<string>,
@@ -33,16 +35,19 @@ export function groupCandidates(
 ): RegionGroup<Candidate>[] {
   const getRank = ({ exhibition, isVisited }: Candidate) => {
     if (!visitableIds.has(exhibition.id)) {
-      return 3;
+      return RANKS.unavailable;
     }
     if (initialIds.includes(exhibition.id)) {
-      return 0;
+      return RANKS.initial;
     }
-    return isVisited ? 2 : 1;
+    return isVisited ? RANKS.visited : RANKS.available;
   };
-  const getGroupRank = ({ items }: RegionGroup<Candidate>) => Math.min(...items.map(getRank));
+  const countCandidates = ({ items }: RegionGroup<Candidate>, rank: number) =>
+    items.filter((candidate) => getRank(candidate) === rank).length;
   const sortedCandidates = [...candidates].sort((a, b) => getRank(a) - getRank(b));
   return groupByRegion(sortedCandidates, ({ exhibition }) => exhibition.hall, timeZone).sort(
-    (a, b) => getGroupRank(a) - getGroupRank(b),
+    (a, b) =>
+      countCandidates(b, RANKS.initial) - countCandidates(a, RANKS.initial) ||
+      countCandidates(b, RANKS.available) - countCandidates(a, RANKS.available),
   );
 }

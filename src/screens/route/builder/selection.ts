@@ -1,9 +1,9 @@
 import {
+  type Coordinates,
   getAvailability,
   getDistanceMeters,
   getTimeZoneConflict,
   MAX_ROUTE_STOPS,
-  type Coordinates,
 } from '@hallway/core';
 
 import type { Exhibition } from '../../../api/types';

@@ -1,4 +1,4 @@
-import { DEFAULT_VISIT_MINUTES, validateDayOptions, type DayOptions } from '@hallway/core';
+import { type DayOptions, DEFAULT_VISIT_MINUTES, validateDayOptions } from '@hallway/core';
 import { useState } from 'react';
 
 import type { Route } from '../../../api/types';

@@ -1,4 +1,4 @@
-import { MAX_ROUTE_STOPS, type Coordinates } from '@hallway/core';
+import { type Coordinates, MAX_ROUTE_STOPS } from '@hallway/core';
 import { useState } from 'react';
 
 import type { Exhibition, Route } from '../../../api/types';

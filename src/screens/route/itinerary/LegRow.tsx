@@ -31,15 +31,19 @@ export function LegRow({ visit, onOpenInMapApp }: LegRowProps) {
 
   if (stop.isTooFar) {
     return (
-      <TimelineRow>
+      <>
+        <TimelineRow>
+          <View style={styles.spacer} />
+        </TimelineRow>
         <Banner
           title="Too far to walk"
           message={formatLeg(visit)}
           action={{ label: 'Open in map app', onPress: onOpenInMapApp }}
-          style={styles.banner}
         />
-        {waitTag && <View style={styles.details}>{waitTag}</View>}
-      </TimelineRow>
+        <TimelineRow>
+          <View style={waitTag ? styles.details : styles.spacer}>{waitTag}</View>
+        </TimelineRow>
+      </>
     );
   }
   if (stop.legMeters === 0) {
@@ -76,7 +80,7 @@ export function LegRow({ visit, onOpenInMapApp }: LegRowProps) {
 }
 
 const styles = StyleSheet.create({
-  banner: { marginVertical: 8 },
+  spacer: { height: 10 },
   leg: { minHeight: MIN_TARGET_SIZE, flexDirection: 'row', alignItems: 'center', gap: 4 },
   details: {
     flexDirection: 'row',

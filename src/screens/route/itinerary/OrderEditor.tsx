@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Divider } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
-import { formatDuration, formatHours } from '../../../lib/format';
+import { formatDistance, formatHours } from '../../../lib/format';
 import type { TimelineEntry } from './timelineEntries';
 import { IconBadge, NumberBadge } from './TimelineRow';
 
@@ -67,7 +67,7 @@ function EntrySummary({ entry }: { entry: TimelineEntry }) {
         {entry.type === 'visit' ? (
           <Text variant="meta">
             {formatHours([entry.stop.arrive, entry.stop.departureTime])}
-            {entry.stop.legMinutes > 0 && ` · ${formatDuration(entry.stop.legMinutes)}`}
+            {entry.stop.legMeters > 0 && ` · ${formatDistance(entry.stop.legMeters)}`}
           </Text>
         ) : (
           <Text variant="caption" color="warning">

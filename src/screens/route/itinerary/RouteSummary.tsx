@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Divider } from '../../../components/Card';
-import { IconButton } from '../../../components/IconButton';
-import { Tag } from '../../../components/Tag';
+import { Tag, TagGroup } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
 import { Title } from '../../../components/Title';
 import { formatDistance, formatDuration } from '../../../lib/format';
@@ -13,12 +12,10 @@ import type { Itinerary } from './useItinerary';
 interface RouteSummaryProps {
   itinerary: Itinerary;
   overline: string | undefined;
-  /** Omitted, the order cannot be edited. */
-  onEditOrder: (() => void) | undefined;
 }
 
-export function RouteSummary({ itinerary, overline, onEditOrder }: RouteSummaryProps) {
-  const { options, plan } = itinerary;
+export function RouteSummary({ itinerary, overline }: RouteSummaryProps) {
+  const { options, plan, entries } = itinerary;
   const hasStops = plan.stops.length > 0;
   const totals = [
     { label: 'total', value: formatDuration(plan.totalMinutes) },
@@ -37,24 +34,18 @@ export function RouteSummary({ itinerary, overline, onEditOrder }: RouteSummaryP
           <Title variant="section" maxFontSizeMultiplier={1.4} style={styles.title}>
             {formatRouteTitle(options, plan)}
           </Title>
-          {hasStops && plan.isEstimated && <Tag label="Estimated" />}
+          {hasStops && (
+            <TagGroup>
+              {plan.isEstimated && <Tag label="Estimated" />}
+              {plan.unscheduledStops.length > 0 && (
+                <Tag tone="warning" label={`${plan.stops.length} of ${entries.length} stops fit`} />
+              )}
+            </TagGroup>
+          )}
         </View>
       </View>
       {hasStops ? (
-        <View style={styles.totalsRow}>
-          <View style={styles.totals}>
-            <Totals totals={totals} />
-          </View>
-          {onEditOrder && (
-            <IconButton
-              variant="plain"
-              color="primary"
-              icon="swap-vertical"
-              label="Change order"
-              onPress={onEditOrder}
-            />
-          )}
-        </View>
+        <Totals totals={totals} />
       ) : (
         <Text color="textSecondary">
           No stop fits this day. Try another date, an earlier start or shorter visits.
@@ -75,6 +66,4 @@ const styles = StyleSheet.create({
     gap: 6,
   },
   title: { flexShrink: 1 },
-  totalsRow: { minHeight: 44, flexDirection: 'row', alignItems: 'center', marginRight: -2 },
-  totals: { flex: 1 },
 });

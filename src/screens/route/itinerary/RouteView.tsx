@@ -1,111 +1,65 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 
-import type { Route } from '../../../api/types';
-import { BackButton } from '../../../components/BackButton';
-import { Button, type ButtonProps } from '../../../components/Button';
-import { IconButton } from '../../../components/IconButton';
+import { Button } from '../../../components/Button';
 import { useLocalNow } from '../../../hooks/useNow';
 import { getRouteChanges } from '../../../lib/routeSchedule';
 import { MapPanelLayout } from '../MapPanelLayout';
 import { getRouteBounds } from '../routeGeometry';
 import { useAnnouncement } from '../useAnnouncement';
-import { useShareText } from '../useShareText';
-import { DiscardChangesSheet } from './DiscardChangesSheet';
 import { RouteAdvice } from './RouteAdvice';
+import { RouteHeader } from './RouteHeader';
 import { RouteStops } from './RouteStops';
 import { RouteSummary } from './RouteSummary';
-import { formatAnnouncement, formatItinerary, getDefaultRouteName } from './routeText';
-import { useItinerary, type Itinerary, type RouteDraft } from './useItinerary';
-import { useRouteSaving } from './useRouteSaving';
-import { useWalkStart } from './useWalkStart';
+import { formatAnnouncement, getDefaultRouteName } from './routeText';
+import { type Itinerary, type RouteDraft, useItinerary } from './useItinerary';
+import { type SaveState, useRouteActions } from './useRouteActions';
 
 const PANEL_HEIGHT = 560;
 
-interface RouteViewProps {
+interface RouteViewProps extends SaveState {
   draft: RouteDraft;
-  savedRoute: Route | undefined;
-  /** True when `draft` is `savedRoute` without edits. */
-  isAsSaved: boolean;
   onChange: (draft: RouteDraft) => void;
-  onSaved: (routeId: string) => void;
 }
 
-export function RouteView({ draft, savedRoute, isAsSaved, onChange, onSaved }: RouteViewProps) {
-  const navigation = useNavigation();
-  const shareText = useShareText();
+export function RouteView({ draft, onChange, ...saveState }: RouteViewProps) {
+  const { savedRoute, isAsSaved } = saveState;
   const itinerary = useItinerary(draft, onChange);
   const { options, plan, visits, entries } = itinerary;
-  const today = useLocalNow(itinerary.timeZone).date;
+  const routeName = savedRoute?.name ?? getDefaultRouteName(options.date, visits);
+  const { actions, actionSheets } = useRouteActions(itinerary, routeName, saveState);
+  const isPast = options.date < useLocalNow(itinerary.timeZone).date;
   const map = useMapContent(itinerary);
   const [isEditingOrder, setIsEditingOrder] = useState(false);
-  const routeName = savedRoute?.name ?? getDefaultRouteName(options.date, visits);
-  const { startSaving, savingSheets } = useRouteSaving(itinerary, savedRoute, onSaved);
-  const { walkAction, replaceWalkSheet } = useWalkStart(itinerary, {
-    routeId: savedRoute?.id ?? null,
-    routeName,
-  });
   useAnnouncement(formatAnnouncement(options, plan));
 
-  const hasStops = visits.length > 0;
-  const isPast = options.date < today;
-  const saveAction: ButtonProps = {
-    label: savedRoute ? 'Save changes' : 'Save route',
-    isDisabled: !hasStops,
-    onPress: startSaving,
-  };
-  const replanAction: ButtonProps = {
-    label: 'Plan for another day',
-    onPress: () => navigation.navigate('RouteBuilder', { sourceRouteId: savedRoute?.id }),
-  };
-  const walkActions: ButtonProps[] =
-    hasStops && options.date === today ? [{ ...walkAction, icon: 'walk' }] : [];
-  const routeActions = isAsSaved ? [replanAction, ...walkActions] : [...walkActions, saveAction];
-  const doneAction = { label: 'Done', onPress: () => setIsEditingOrder(false) };
-  const actions = isEditingOrder ? [doneAction] : routeActions;
-  const shareRoute = () =>
-    shareText({ title: routeName, message: formatItinerary(routeName, options, plan, visits) });
   const canEditOrder = !isEditingOrder && !isPast && entries.length > 1;
+  const onEditOrder = canEditOrder ? () => setIsEditingOrder(true) : undefined;
+  const buttons = isEditingOrder
+    ? [{ label: 'Done', onPress: () => setIsEditingOrder(false) }]
+    : actions;
+  const changeSummary = savedRoute && isAsSaved ? getRouteChanges(savedRoute).changeSummary : null;
+  const advice = !isPast && (
+    <RouteAdvice itinerary={itinerary} isAsSaved={isAsSaved} changeSummary={changeSummary} />
+  );
 
   return (
     <MapPanelLayout
       map={map}
       defaultPanelHeight={PANEL_HEIGHT}
-      header={
-        <>
-          <BackButton />
-          {hasStops && (
-            <IconButton icon="share-variant-outline" label="Share route" onPress={shareRoute} />
-          )}
-        </>
-      }
-      actions={actions.map((action, index) => (
-        <Button
-          key={index}
-          variant={action === actions.at(-1) ? 'primary' : 'secondary'}
-          {...action}
-        />
+      header={<RouteHeader itinerary={itinerary} routeName={routeName} onEditOrder={onEditOrder} />}
+      actions={buttons.map((button) => (
+        <Button key={button.label} {...button} />
       ))}
     >
       <RouteSummary
         itinerary={itinerary}
         overline={savedRoute && `${savedRoute.name} · ${getSavedStatus(isAsSaved, isPast)}`}
-        onEditOrder={canEditOrder ? () => setIsEditingOrder(true) : undefined}
       />
-      {!isPast && !isEditingOrder && (
-        <RouteAdvice
-          itinerary={itinerary}
-          isAsSaved={isAsSaved}
-          changeSummary={savedRoute && isAsSaved ? getRouteChanges(savedRoute).changeSummary : null}
-        />
-      )}
+      {!isEditingOrder && advice}
       <RouteStops itinerary={itinerary} isEditingOrder={isEditingOrder} />
-      {isEditingOrder && (
-        <RouteAdvice itinerary={itinerary} isAsSaved={false} changeSummary={null} />
-      )}
-      {savingSheets}
-      {replaceWalkSheet}
-      <DiscardChangesSheet hasChanges={savedRoute !== undefined && !isAsSaved} />
+      {/* Above the rows, advice that comes and goes would move them under the finger. */}
+      {isEditingOrder && advice}
+      {actionSheets}
     </MapPanelLayout>
   );
 }

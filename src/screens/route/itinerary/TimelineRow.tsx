@@ -4,7 +4,7 @@ import Svg, { Line } from 'react-native-svg';
 
 import { Icon, type IconName } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
-import { TONE_COLORS, type Tone } from '../../../theme/colors';
+import { type Tone, TONE_COLORS } from '../../../theme/colors';
 import { RADII } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/theme';
 

@@ -1,4 +1,4 @@
-import { MAX_ROUTE_NAME_LENGTH, type DayOptions, type RoutePlan } from '@hallway/core';
+import { type DayOptions, MAX_ROUTE_NAME_LENGTH, type RoutePlan } from '@hallway/core';
 
 import { formatDate } from '../../../lib/dates';
 import { formatCount, formatDistance, formatDuration, formatHours } from '../../../lib/format';

@@ -1,4 +1,4 @@
-import { planRoute, type DayOptions, type RoutePlan } from '@hallway/core';
+import { type DayOptions, planRoute, type RoutePlan } from '@hallway/core';
 import { useEffect, useMemo, useState } from 'react';
 
 import type { Exhibition } from '../../../api/types';

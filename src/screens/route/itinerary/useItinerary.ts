@@ -1,4 +1,4 @@
-import { getSuggestions, scheduleRoute, type DayOptions } from '@hallway/core';
+import { type DayOptions, getSuggestions, scheduleRoute } from '@hallway/core';
 import { useMemo } from 'react';
 
 import { useCachedExhibitions } from '../useCachedExhibitions';

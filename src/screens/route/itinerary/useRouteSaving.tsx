@@ -25,7 +25,7 @@ export function useRouteSaving(
   const unscheduledCount = plan.unscheduledStops.length;
   const omissionNotice =
     unscheduledCount > 0
-      ? `Saved without the ${formatCount(unscheduledCount, 'stop')} that couldn’t fit.`
+      ? `${formatCount(unscheduledCount, 'stop')} that couldn’t fit will be left out.`
       : undefined;
 
   const finishSaving = (routeId: string, name: string) => {

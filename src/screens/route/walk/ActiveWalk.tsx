@@ -1,27 +1,21 @@
-import type { RoutePlan } from '@hallway/core';
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import type { Exhibition } from '../../../api/types';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
-import { DetailRow } from '../../../components/DetailRow';
+import { Chip, ChipGroup } from '../../../components/Chip';
 import { Text } from '../../../components/Text';
-import { TextButton } from '../../../components/TextButton';
-import { useMapHandoff } from '../../../hooks/useMapHandoff';
-import { getLegDirections } from '../directions';
 import { MapPanelLayout } from '../MapPanelLayout';
 import { getRouteBounds } from '../routeGeometry';
 import type { RouteMapContent } from '../RouteMap';
-import { getHallStartPoint } from '../startPoint';
 import { useAnnouncement } from '../useAnnouncement';
 import { BreakStep, NextStop } from './CurrentStep';
+import { HallRows } from './HallRows';
+import { LaterStops } from './LaterStops';
 import { ProgressSegments } from './ProgressSegments';
 import { useWalkActions } from './useWalkActions';
-import { useWalkSituation, type ActiveWalkProps } from './useWalkSituation';
+import { type ActiveWalkProps, useWalkSituation } from './useWalkSituation';
 import { WalkHeader } from './WalkHeader';
 import { getWalkProgress, type WalkProgress, type WalkSituation } from './walkProgress';
-import { WalkStopRow } from './WalkStopRow';
 import { getPaceNotice } from './walkText';
 
 const PANEL_HEIGHT = 450;
@@ -37,6 +31,9 @@ export function ActiveWalk(props: ActiveWalkProps) {
   const totalCount = finishedCount + 1 + laterExhibitions.length;
   const stepText = `next · stop ${finishedCount + 1} of ${totalCount}`;
   const notice = getPaceNotice(progress, [nextExhibition, ...laterExhibitions]);
+  const hasWarning = progress.projection.unscheduledStops.length > 0;
+  const replanAction = { label: 'Replan from here', onPress: actions.replanFromHere };
+  const hasLaterBreak = walk.exhibitionIdAfterBreak !== null && breakEndTime === null;
   useAnnouncement(`Next: ${nextExhibition.title}. ${notice.message}`);
 
   return (
@@ -63,20 +60,27 @@ export function ActiveWalk(props: ActiveWalkProps) {
       <View style={styles.content}>
         <ProgressSegments finishedCount={finishedCount} totalCount={totalCount} />
         <Text variant="meta" color="primary">
-          {stepText}
+          {breakEndTime === null ? stepText : 'now · break'}
         </Text>
         {breakEndTime === null ? (
           <NextStop situation={situation} progress={progress} />
         ) : (
           <BreakStep endTime={breakEndTime} nextTitle={nextExhibition.title} />
         )}
-        <Banner
-          {...notice}
-          action={{ label: 'Replan from here', onPress: actions.replanFromHere }}
-        />
+        <Banner {...notice} action={hasWarning ? undefined : replanAction} />
+        {hasWarning && <Button variant="inverse" isCompact icon="refresh" {...replanAction} />}
         <HallRows exhibition={nextExhibition} progress={progress} />
         <LaterStops exhibitions={laterExhibitions} projection={progress.projection} />
-        <TextButton variant="label" label="Finish walk now" onPress={actions.finishEarly} />
+        <ChipGroup>
+          {hasLaterBreak && (
+            <Chip
+              icon="coffee-off-outline"
+              label="Go without the break"
+              onPress={actions.skipBreak}
+            />
+          )}
+          <Chip icon="flag-checkered" label="Finish walk now" onPress={actions.finishEarly} />
+        </ChipGroup>
       </View>
     </MapPanelLayout>
   );
@@ -97,56 +101,4 @@ function getMapContent(
   };
 }
 
-function HallRows({ exhibition, progress }: { exhibition: Exhibition; progress: WalkProgress }) {
-  const navigation = useNavigation();
-  const { openInMapApp, mapAppSheet } = useMapHandoff();
-  const { hall } = exhibition;
-  return (
-    <View style={styles.hallRows}>
-      <DetailRow
-        icon="near-me"
-        label="Open in map app"
-        onPress={() =>
-          openInMapApp(getLegDirections(progress.origin.point, getHallStartPoint(hall)))
-        }
-      />
-      <DetailRow
-        icon="bank-outline"
-        label={`${hall.name}, ${hall.address}`}
-        onPress={() => navigation.navigate('Hall', { hallId: hall.id })}
-      />
-      {mapAppSheet}
-    </View>
-  );
-}
-
-interface LaterStopsProps {
-  exhibitions: Exhibition[];
-  projection: RoutePlan;
-}
-
-function LaterStops({ exhibitions, projection }: LaterStopsProps) {
-  return (
-    <>
-      {exhibitions.length > 0 && <Text variant="meta">later</Text>}
-      {exhibitions.map((exhibition) => {
-        const stop = projection.stops.find(({ exhibitionId }) => exhibitionId === exhibition.id);
-        return (
-          <WalkStopRow
-            key={exhibition.id}
-            exhibition={exhibition}
-            tag={
-              stop ? { label: stop.arrive, tone: 'neutral' } : { label: 'Won’t fit', tone: 'error' }
-            }
-            isMuted={!stop}
-          />
-        );
-      })}
-    </>
-  );
-}
-
-const styles = StyleSheet.create({
-  content: { gap: 12, paddingTop: 4 },
-  hallRows: { marginHorizontal: -4, marginVertical: -6 },
-});
+const styles = StyleSheet.create({ content: { gap: 12, paddingTop: 4 } });

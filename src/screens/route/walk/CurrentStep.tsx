@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
 import { Poster } from '../../../components/poster/Poster';
@@ -7,7 +7,7 @@ import { Tag, TagGroup } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
 import { Title } from '../../../components/Title';
 import { Touchable } from '../../../components/Touchable';
-import { formatDuration } from '../../../lib/format';
+import { formatDistance, formatDuration } from '../../../lib/format';
 import { RADII } from '../../../theme/metrics';
 import { createStylesHook } from '../../../theme/theme';
 import { getStopOptionLabels, getStopOptions } from '../stopOptions';
@@ -16,6 +16,8 @@ import { getClosingTag } from './walkText';
 
 const ARTWORK_WIDTH = 88;
 const LONG_TITLE_LENGTH = 28;
+/** Below this width, a long word does not fit beside the poster in the large title. */
+const NARROW_WIDTH = 360;
 
 interface CurrentStepProps {
   situation: WalkSituation;
@@ -27,6 +29,9 @@ export function NextStop({ situation, progress: { leg, hasArrived } }: CurrentSt
   const navigation = useNavigation();
   const { walk, nextExhibition, time } = situation;
   const { id, title, hall } = nextExhibition;
+  const { width, fontScale } = useWindowDimensions();
+  const isCompact = title.length > LONG_TITLE_LENGTH || width / fontScale < NARROW_WIDTH;
+  const legText = `${formatDuration(leg.legMinutes)} walk · ${formatDistance(leg.legMeters)}`;
   const optionLabels = getStopOptionLabels(getStopOptions(walk.options.stopOptions, id));
   return (
     <Touchable
@@ -35,12 +40,17 @@ export function NextStop({ situation, progress: { leg, hasArrived } }: CurrentSt
     >
       <Poster exhibition={nextExhibition} width={ARTWORK_WIDTH} borderRadius={RADII.medium} />
       <View style={styles.text}>
-        <Title variant={title.length > LONG_TITLE_LENGTH ? 'section' : 'title'} numberOfLines={3}>
+        <Title
+          variant={isCompact ? 'section' : 'title'}
+          maxFontSizeMultiplier={1.4}
+          numberOfLines={3}
+        >
           {title}
         </Title>
-        <Text variant="meta">
-          {hall.name} · {hasArrived ? 'you are here' : `${formatDuration(leg.legMinutes)} walk`}
-        </Text>
+        <View>
+          <Text variant="meta">{hall.name}</Text>
+          <Text variant="meta">{hasArrived ? 'you are here' : legText}</Text>
+        </View>
         <TagGroup>
           <Tag {...getClosingTag(nextExhibition, walk.options.date, time)} />
           {leg.isTooFar && <Tag tone="warning" label="Too far to walk" />}

@@ -43,6 +43,7 @@ export function WalkSummary({ walk, exhibitions }: WalkSummaryProps) {
   const isUnfinished = walk.remainingExhibitionIds.length > 0;
   const title = isUnfinished || visited.length === 0 ? 'This walk has ended' : 'That was your day';
   const visitedText = `${visited.length} of ${stops.length}`;
+  const framedExhibitions = visited.length > 0 ? visited : exhibitions;
   useAnnouncement(`${title}. ${visitedText} visited.`);
   useEffect(
     () => navigation.addListener('beforeRemove', () => dispatch(walkEnded())),
@@ -54,7 +55,7 @@ export function WalkSummary({ walk, exhibitions }: WalkSummaryProps) {
       map={{
         startPoint,
         stops: visited.map(({ hall }, index) => ({ hall, stopNumber: index + 1 })),
-        bounds: getRouteBounds([startPoint, ...exhibitions.map(({ hall }) => hall)]),
+        bounds: getRouteBounds([startPoint, ...framedExhibitions.map(({ hall }) => hall)]),
       }}
       defaultPanelHeight={PANEL_HEIGHT}
       header={<WalkHeader />}

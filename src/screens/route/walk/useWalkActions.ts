@@ -56,6 +56,10 @@ export function useWalkActions(situation: WalkSituation, progress: WalkProgress)
       dispatch(walkBreakEnded(currentCheckpoint));
       offerUndo('Break ended');
     },
+    skipBreak: () => {
+      dispatch(walkBreakEnded(walk.checkpoint));
+      offerUndo('Break skipped');
+    },
     replanFromHere: () => {
       const walkPlan = replanWalk(situation);
       dispatch(walkReplanned({ ...walkPlan, replannedAt: dispatch(getTimestamp()) }));

@@ -1,15 +1,15 @@
 import {
+  type Coordinates,
+  type DayOptions,
   estimateLeg,
   formatTime,
   getDistanceMeters,
-  parseTime,
-  planRoute,
-  scheduleRoute,
-  type Coordinates,
-  type DayOptions,
   type Leg,
+  parseTime,
   type PlannedStop,
+  planRoute,
   type RoutePlan,
+  scheduleRoute,
 } from '@hallway/core';
 
 import type { Exhibition } from '../../../api/types';

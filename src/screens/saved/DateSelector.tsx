@@ -1,0 +1,33 @@
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '../../components/IconButton';
+import { useDateTimePicker } from '../../hooks/useDateTimePicker';
+import { SCREEN_MARGIN } from '../../theme/metrics';
+import { DateStrip, type DateStripProps } from './DateStrip';
+
+/** The strip of upcoming dates, and a picker for any other. */
+export function DateSelector(props: DateStripProps) {
+  const { openPicker, picker } = useDateTimePicker({
+    mode: 'date',
+    value: props.selectedDate,
+    minimumDate: props.today,
+    onConfirm: props.onSelect,
+  });
+  return (
+    <View style={styles.selector}>
+      <DateStrip {...props} />
+      <IconButton icon="calendar-blank-outline" label="Pick a date" onPress={openPicker} />
+      {picker}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  selector: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingBottom: 6,
+  },
+});
