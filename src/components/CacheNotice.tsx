@@ -13,7 +13,7 @@ export function CacheNotice({ result: { error, refetch } }: { result: CatalogRes
       <Banner
         icon={error.isConnectionError ? 'cloud-off-outline' : 'cloud-alert-outline'}
         title={error.isConnectionError ? 'You’re offline' : 'Couldn’t refresh'}
-        message="Showing what’s stored on this phone."
+        message="Showing what’s on this phone."
         action={{ label: 'Retry', onPress: refetch }}
       />
     </View>

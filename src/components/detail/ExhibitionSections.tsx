@@ -13,6 +13,8 @@ import { Tag, TagGroup } from '../Tag';
 import { Text } from '../Text';
 import { useFollowVisit } from './useFollowVisit';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 interface ExhibitionSectionsProps {
   /** The artist or hall whose exhibitions these are. Rendering them marks its follow as seen. */
   target: FollowTarget;
@@ -80,7 +82,7 @@ function ProgramRow({ exhibition, credit, isUpcoming, isNew }: ProgramRowProps) 
   return (
     <ExhibitionRow
       exhibition={exhibition}
-      subtitle={`${credit} · ${dateText.toLowerCase()}`}
+      subtitle={`${credit} · ${dateText.toLowerCase().replaceAll(' ', NO_BREAK_SPACE)}`}
       tags={
         <TagGroup>
           {isNew && <Tag label="New" tone="positive" />}

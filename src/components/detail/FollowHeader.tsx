@@ -1,22 +1,25 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useFollowToggle, type NamedFollowTarget } from '../../hooks/useFollowToggle';
 import { Button } from '../Button';
 import { Title } from '../Title';
 import { Overline } from './Overline';
 
+/** At the default text size. With less room beside the name, the button wraps below it. */
+const MIN_NAME_WIDTH = 190;
+
 interface FollowHeaderProps {
   target: NamedFollowTarget;
   isRefreshing: boolean;
 }
 
-/** The name of an artist or hall with its Follow toggle, which wraps below a long name. */
 export function FollowHeader({ target, isRefreshing }: FollowHeaderProps) {
   const { isFollowing, toggleFollowing } = useFollowToggle(target);
+  const { fontScale } = useWindowDimensions();
   const { targetType, region, name } = target;
   return (
     <View style={styles.header}>
-      <View style={styles.text}>
+      <View style={[styles.text, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
         <Overline
           text={region ? `${targetType} · ${region}` : targetType}
           isRefreshing={isRefreshing}
@@ -40,11 +43,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     gap: 8,
     marginBottom: 10,
   },
-  text: { maxWidth: '100%' },
-  // Fits both labels, so that toggling never moves the button to another line.
+  text: { flexGrow: 1, flexShrink: 1 },
+  // Fits both labels, so that toggling does not reflow the name.
   button: { minWidth: 122 },
 });

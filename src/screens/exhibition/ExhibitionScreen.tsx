@@ -1,20 +1,18 @@
 import { useEffect } from 'react';
 
 import type { Exhibition } from '../../api/types';
-import { Button } from '../../components/Button';
 import { CacheNotice } from '../../components/CacheNotice';
 import { DetailFallback } from '../../components/detail/DetailFallback';
 import { DetailLayout, useHeroWidth } from '../../components/detail/DetailLayout';
-import { MapAppButton } from '../../components/detail/MapAppButton';
 import { IconButton } from '../../components/IconButton';
 import { Poster, POSTER_ASPECT_RATIO } from '../../components/poster/Poster';
-import { useSaveToggle } from '../../hooks/useSaveToggle';
 import { useShareText } from '../../hooks/useShareText';
 import type { StackScreenProps } from '../../navigation/types';
 import { useExhibition } from '../../store/catalog/hooks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectFeed } from '../../store/userData/selectors';
 import { markFeedItemRead } from '../../store/userData/writeThunks';
+import { ExhibitionActions } from './ExhibitionActions';
 import { ExhibitionContent } from './ExhibitionContent';
 import { buildShareMessage } from './shareMessage';
 
@@ -46,10 +44,7 @@ export function ExhibitionScreen({ route }: StackScreenProps<'Exhibition'>) {
         />
       }
       barAction={<ShareButton exhibition={exhibition} />}
-      actions={[
-        <MapAppButton key="map" hall={exhibition.hall} />,
-        <SaveAction key="save" exhibition={exhibition} />,
-      ]}
+      actions={<ExhibitionActions exhibition={exhibition} />}
     >
       <CacheNotice result={result} />
       <ExhibitionContent
@@ -81,18 +76,6 @@ function ShareButton({ exhibition }: { exhibition: Exhibition }) {
       icon="share-variant-outline"
       label="Share"
       onPress={() => shareText({ title: exhibition.title, message: buildShareMessage(exhibition) })}
-    />
-  );
-}
-
-function SaveAction({ exhibition }: { exhibition: Exhibition }) {
-  const { isSaved, toggleSaved } = useSaveToggle(exhibition);
-  return (
-    <Button
-      variant={isSaved ? 'tonal' : 'primary'}
-      icon={isSaved ? 'bookmark' : 'bookmark-outline'}
-      label={isSaved ? 'Remove' : 'Add exhibition'}
-      onPress={toggleSaved}
     />
   );
 }

@@ -4,6 +4,7 @@ import type { PlacedHall } from '../../api/types';
 import { CardList } from '../../components/Card';
 import { AddressRow } from '../../components/detail/AddressRow';
 import { ScheduleRows } from '../../components/detail/ScheduleRows';
+import { useHallDirections } from '../../components/detail/useHallDirections';
 import { DetailRow } from '../../components/DetailRow';
 import { useLocalNow } from '../../hooks/useNow';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
@@ -13,15 +14,24 @@ import { buildPhoneUrl, formatWebsiteHost } from './contactLinks';
 
 export function SummaryCard({ hall }: { hall: PlacedHall }) {
   const today = useLocalNow(hall.timeZone).date;
+  const { openDirections, mapAppSheet } = useHallDirections(hall);
   return (
-    <CardList>
-      <DetailRow
-        icon="clock-outline"
-        label="Today"
-        value={formatDayHours(getHallHours(hall, today))}
-      />
-      <AddressRow address={hall.address} />
-    </CardList>
+    <>
+      <CardList>
+        <DetailRow
+          icon="clock-outline"
+          label="Today"
+          value={formatDayHours(getHallHours(hall, today))}
+        />
+        <AddressRow address={hall.address} />
+        <DetailRow
+          icon="navigation-variant-outline"
+          label="Open in map app"
+          onPress={openDirections}
+        />
+      </CardList>
+      {mapAppSheet}
+    </>
   );
 }
 

@@ -6,7 +6,6 @@ import { DetailLayout } from '../../components/detail/DetailLayout';
 import { ExhibitionSections } from '../../components/detail/ExhibitionSections';
 import { ExpandableText } from '../../components/detail/ExpandableText';
 import { FollowHeader } from '../../components/detail/FollowHeader';
-import { MapAppButton } from '../../components/detail/MapAppButton';
 import { SectionHeader } from '../../components/SectionHeader';
 import type { StackScreenProps } from '../../navigation/types';
 import { useHall } from '../../store/catalog/hooks';
@@ -35,12 +34,7 @@ export function HallScreen({ route }: StackScreenProps<'Hall'>) {
   const { name, region, description, exhibitions } = hall;
   const target = { targetType: 'hall', targetId: hallId, name, region } as const;
   return (
-    <DetailLayout
-      title={name}
-      heroHeight={MAP_HEIGHT}
-      hero={<HallMap hall={hall} />}
-      actions={<MapAppButton hall={hall} />}
-    >
+    <DetailLayout title={name} heroHeight={MAP_HEIGHT} hero={<HallMap hall={hall} />}>
       <CacheNotice result={result} />
       <FollowHeader target={target} isRefreshing={result.isFetching} />
       <View style={styles.summary}>

@@ -1,0 +1,87 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '../../components/IconButton';
+import { Screen } from '../../components/Screen';
+import type { TabScreenProps } from '../../navigation/types';
+import { RADII, SCREEN_MARGIN, SHADOWS } from '../../theme/metrics';
+import { MapStatus } from './MapStatus';
+import { NearbyMap } from './NearbyMap';
+import { NearbyPanel } from './NearbyPanel';
+import { SEARCH_BAR_HEIGHT, SearchBar } from './SearchBar';
+import { useMapState } from './useMapState';
+import { useNearbySearch } from './useNearbySearch';
+
+const SEARCH_BAR_MARGIN = 8;
+/** The map ends just behind the panel's corners, so that its bounds are what the user sees. */
+const PANEL_OVERLAP = RADII.extraLarge;
+
+export function NearbyScreen({ route }: TabScreenProps<'Nearby'>) {
+  const searchBarTop = useSafeAreaInsets().top + SEARCH_BAR_MARGIN;
+  const { selection, canSearchViewport, ...mapState } = useMapState(route.params);
+  const { viewport, selectedHallIds, actions } = mapState;
+  const search = useNearbySearch(selection);
+
+  const searchViewport =
+    canSearchViewport && viewport ? () => actions.selectBounds(viewport.bounds) : undefined;
+  const recenterMap = () => {
+    actions.selectNearby();
+    if (search.location.status === 'timedOut') {
+      search.retryLocation();
+    }
+  };
+  return (
+    <Screen isFullBleed>
+      <View style={styles.mapArea}>
+        <NearbyMap
+          {...mapState}
+          search={search}
+          topInset={searchBarTop + SEARCH_BAR_HEIGHT}
+          bottomInset={PANEL_OVERLAP}
+        />
+        <View style={[styles.topControls, { top: searchBarTop }]}>
+          <SearchBar today={search.today} date={search.date} onDateChange={search.setDate} />
+          <MapStatus
+            isOffline={search.isOffline}
+            isTruncated={search.isTruncated}
+            onSearchViewport={searchViewport}
+          />
+        </View>
+        {search.location.status !== 'denied' && (
+          <IconButton
+            icon="crosshairs-gps"
+            label="Recenter on my location"
+            onPress={recenterMap}
+            style={styles.recenterButton}
+          />
+        )}
+      </View>
+      <NearbyPanel
+        search={search}
+        selection={selection}
+        mapCenter={viewport?.center}
+        selectedHallIds={selectedHallIds}
+        actions={actions}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  mapArea: { flex: 1, marginBottom: -PANEL_OVERLAP },
+  topControls: {
+    position: 'absolute',
+    left: SCREEN_MARGIN,
+    right: SCREEN_MARGIN,
+    alignItems: 'center',
+    gap: 10,
+    pointerEvents: 'box-none',
+  },
+  // Above the attribution, which spans the width of a narrow phone.
+  recenterButton: {
+    position: 'absolute',
+    right: SCREEN_MARGIN,
+    bottom: PANEL_OVERLAP + 32,
+    boxShadow: SHADOWS.floating,
+  },
+});

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Spinner } from '../../components/Spinner';
+import { Text } from '../../components/Text';
+import { Title } from '../../components/Title';
+import { SCREEN_MARGIN } from '../../theme/metrics';
+
+interface PanelHeaderProps {
+  title: string;
+  subtitle?: string;
+  isRefreshing?: boolean;
+  action?: ReactNode;
+}
+
+export function PanelHeader({ title, subtitle, isRefreshing, action }: PanelHeaderProps) {
+  return (
+    <View style={styles.header}>
+      <View aria-live="polite" style={styles.text}>
+        <Title variant="section" maxFontSizeMultiplier={1.4}>
+          {title}
+        </Title>
+        {subtitle !== undefined && (
+          <Text variant="meta" maxFontSizeMultiplier={1.4}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {isRefreshing && <Spinner label="Refreshing" />}
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingBottom: 4,
+  },
+  text: { flex: 1 },
+});
