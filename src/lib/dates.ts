@@ -8,9 +8,18 @@ export interface LocalDateTime {
   time: string;
 }
 
-export function getLocalDateTime(timeMs: number, timeZone: string): LocalDateTime {
+/** The latest result for each zone: lists convert the current minute once per exhibition. */
+const latestConversions = new Map<string, { timeMs: number; result: LocalDateTime }>();
+
+export function getLocalDateTime(timeMs: number, timeZone: string): Readonly<LocalDateTime> {
+  const latest = latestConversions.get(timeZone);
+  if (latest?.timeMs === timeMs) {
+    return latest.result;
+  }
   const localMoment = moment.tz(timeMs, timeZone);
-  return { date: localMoment.format('YYYY-MM-DD'), time: localMoment.format('HH:mm') };
+  const result = { date: localMoment.format('YYYY-MM-DD'), time: localMoment.format('HH:mm') };
+  latestConversions.set(timeZone, { timeMs, result });
+  return result;
 }
 
 export function getTimeZoneNames(): string[] {

@@ -39,9 +39,10 @@ function sortNewestFirst<Item>(
   records: Record<string, Item>,
   getTimestamp: (item: Item) => string,
 ) {
-  return Object.values(records).sort(
-    (a, b) => Date.parse(getTimestamp(b)) - Date.parse(getTimestamp(a)),
-  );
+  return Object.values(records)
+    .map((item) => ({ item, timeMs: Date.parse(getTimestamp(item)) }))
+    .sort((a, b) => b.timeMs - a.timeMs)
+    .map(({ item }) => item);
 }
 
 export const selectSavedExhibitions = createSelector(

@@ -2,12 +2,12 @@ import { type Coordinates, MAX_ROUTE_STOPS } from '@hallway/core';
 import { useState } from 'react';
 
 import type { Exhibition, Route } from '../../../api/types';
-import { useLocalNow } from '../../../hooks/useNow';
+import { useLocalNow, useNow } from '../../../hooks/useNow';
+import { getLocalDateTime } from '../../../lib/dates';
 import { showToast } from '../../../lib/toast';
 import type { Candidate } from './candidates';
 import { resolveDate } from './dayDefaults';
 import { addToSelection, getDeselectionNotice, getPreselection, isVisitable } from './selection';
-import { useLocalClock } from './useLocalClock';
 
 export interface BuilderInput {
   candidates: Candidate[];
@@ -21,7 +21,8 @@ export type StopSelection = ReturnType<typeof useStopSelection>;
 /** The builder's date, and the exhibitions that are selected for it. */
 export function useStopSelection(input: BuilderInput, position: Coordinates | null) {
   const { candidates, sourceRoute, requestedDate, shouldPreselect } = input;
-  const getNow = useLocalClock();
+  const nowMs = useNow();
+  const getNow = (timeZone: string) => getLocalDateTime(nowMs, timeZone);
   const today = useLocalNow().date;
   const exhibitions = candidates.map(({ exhibition }) => exhibition);
   const [{ value: date, notice: dateNotice }, setDate] = useState(() =>
