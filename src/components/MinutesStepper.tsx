@@ -1,56 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { Stepper, type StepperProps } from './Stepper';
 
-import { IconButton } from './IconButton';
-import { Text } from './Text';
+type MinutesStepperProps = Omit<StepperProps, 'text' | 'step'> & { step?: number };
 
-interface MinutesStepperProps {
-  /** Completes the buttons' accessible names: "Decrease {label}", "Increase {label}". */
-  label: string;
-  value: number;
-  min: number;
-  max: number;
-  step?: number;
-  onChange: (value: number) => void;
+export function MinutesStepper({ step = 15, ...props }: MinutesStepperProps) {
+  return <Stepper {...props} step={step} text={`${props.value} min`} />;
 }
-
-export function MinutesStepper({
-  label,
-  value,
-  min,
-  max,
-  step = 15,
-  onChange,
-}: MinutesStepperProps) {
-  return (
-    <View style={styles.stepper}>
-      <IconButton
-        variant="plain"
-        color="primary"
-        icon="minus-circle-outline"
-        label={`Decrease ${label}`}
-        isDisabled={value <= min}
-        onPress={() => {
-          onChange(Math.max(min, value - step));
-        }}
-      />
-      <Text variant="bodyStrong" align="center" aria-live="polite" style={styles.value}>
-        {value} min
-      </Text>
-      <IconButton
-        variant="plain"
-        color="primary"
-        icon="plus-circle-outline"
-        label={`Increase ${label}`}
-        isDisabled={value >= max}
-        onPress={() => {
-          onChange(Math.min(max, value + step));
-        }}
-      />
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  stepper: { flexDirection: 'row', alignItems: 'center', marginRight: -10 },
-  value: { minWidth: 56 },
-});

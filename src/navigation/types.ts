@@ -22,8 +22,9 @@ export type RootStackParamList = {
   Route: { routeId: string } | { options: DayOptions; exhibitionIds: string[] };
   Walk: undefined;
   EditorConsole: undefined;
-  ExhibitionForm: { exhibitionId?: string; sourceExhibitionId?: string } | undefined;
-  HallForm: { hallId: string } | undefined;
+  ExhibitionForm:
+    { exhibitionId?: string; sourceExhibitionId?: string; createdHallId?: string } | undefined;
+  HallForm: { hallId?: string; isForExhibition?: boolean } | undefined;
   ArtistForm: { artistId: string } | undefined;
   DistrictForm: { districtId: string } | undefined;
 };

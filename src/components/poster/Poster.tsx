@@ -14,6 +14,7 @@ interface PosterProps {
   height?: number;
   borderRadius?: number;
   isMuted?: boolean;
+  onImageError?: () => void;
 }
 
 /** The generated artwork lies under the image, so it shows while that loads and if that fails. */
@@ -23,6 +24,7 @@ export const Poster = memo(function Poster({
   height = width / POSTER_ASPECT_RATIO,
   borderRadius = RADII.small,
   isMuted = false,
+  onImageError,
 }: PosterProps) {
   const { Composition, palette } = getArtwork(exhibition.id);
   return (
@@ -32,6 +34,7 @@ export const Poster = memo(function Poster({
         <Image
           source={{ uri: exhibition.posterUrl }}
           resizeMethod="resize"
+          onError={onImageError}
           accessibilityIgnoresInvertColors
           style={StyleSheet.absoluteFill}
         />

@@ -1,0 +1,28 @@
+import { Keyboard } from 'react-native';
+
+import { Button } from '../../../components/Button';
+import { Chip } from '../../../components/Chip';
+
+/** Opens the picker of a list field. */
+export function AddChip({ label, onPress }: { label: string; onPress: () => void }) {
+  return (
+    <Button
+      isCompact
+      variant="tonal"
+      icon="plus"
+      label={label}
+      style={{ maxWidth: '100%' }}
+      onPress={() => {
+        Keyboard.dismiss();
+        onPress();
+      }}
+    />
+  );
+}
+
+/** One item of a list field. */
+export function RemovableChip({ label, onRemove }: { label: string; onRemove: () => void }) {
+  return (
+    <Chip label={label} aria-label={`Remove ${label}`} trailingIcon="close" onPress={onRemove} />
+  );
+}
