@@ -1,5 +1,7 @@
 import { ConflictException, NotFoundException } from '@nestjs/common';
 
+import { formatNumber } from './format-number';
+
 export function requireFound<Value>(value: Value | null | undefined, recordName: string): Value {
   if (value === null || value === undefined) throw new NotFoundException(`${recordName} not found`);
   return value;
@@ -15,7 +17,7 @@ export function assertUnchanged(record: { updatedAt: string }, expectedUpdatedAt
 export function assertWithinLimit(count: number, limit: number, recordsName: string): void {
   if (count > limit) {
     throw new ConflictException(
-      `You can keep up to ${limit.toLocaleString('en-US')} ${recordsName}. Remove one to add another.`,
+      `You can keep up to ${formatNumber(limit)} ${recordsName}. Remove one to add another.`,
     );
   }
 }

@@ -10,6 +10,7 @@ import {
   createTextRule,
   type ListOptions,
   type NumberOptions,
+  REQUIRED_MESSAGE,
   type Rule,
   type TextOptions,
   validateBoolean,
@@ -22,7 +23,7 @@ import {
 
 /** A required field that satisfies `rule`. */
 export function Field(rule: Rule, schema: ApiPropertyOptions = {}): PropertyDecorator {
-  const validate: Rule = (value) => (value === undefined ? 'Required' : rule(value));
+  const validate: Rule = (value) => (value === undefined ? REQUIRED_MESSAGE : rule(value));
   return applyDecorators(
     ValidateBy({
       name: 'rule',
@@ -89,8 +90,8 @@ export const EnumField = (enumName: string, values: readonly string[]) =>
   );
 
 // List limits are described, because the type generator turns minItems and maxItems into tuples.
-function describeLimits({ minItems = 0, maxItems }: ListOptions): ApiPropertyOptions {
-  return { description: `${minItems} to ${maxItems} items` };
+function describeLimits({ isRequired, maxItems }: ListOptions): ApiPropertyOptions {
+  return { description: `${isRequired ? 1 : 0} to ${maxItems} items` };
 }
 
 export const IdListField = (options: ListOptions) =>

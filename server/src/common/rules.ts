@@ -1,7 +1,12 @@
 import { isCalendarDate, isTime } from '@hallway/core';
 import { isObject } from 'class-validator';
 
-/** Returns the message for an invalid value, or null for a valid one. */
+import { formatNumber } from './format-number';
+
+/**
+ * Returns the message for an invalid value, or null for a valid one. A form shows the message beside
+ * its field; only the "Must be" messages, for values that no form can send, are for developers.
+ */
 export type Rule = (value: unknown) => string | null;
 
 export interface TextOptions {
@@ -18,10 +23,14 @@ export interface NumberOptions {
 }
 
 export interface ListOptions {
-  minItems?: number;
+  /** The singular noun for an item in messages. Its plural adds an s. */
+  itemName: string;
+  isRequired?: boolean;
   maxItems: number;
   uniqueItems?: boolean;
 }
+
+export const REQUIRED_MESSAGE = 'This can’t be empty';
 
 const UUID_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
 const TIMESTAMP_PATTERN =
@@ -34,9 +43,12 @@ function createFormatRule(isValid: (text: string) => boolean, message: string): 
 
 export const validateId = createFormatRule((text) => UUID_PATTERN.test(text), 'Must be a UUID');
 
-export const validateDate = createFormatRule(isCalendarDate, 'Must be a date, as YYYY-MM-DD');
+export const validateDate = createFormatRule(
+  isCalendarDate,
+  'Enter a date as YYYY-MM-DD, such as 2027-01-16',
+);
 
-export const validateTime = createFormatRule(isTime, 'Must be a time, as HH:mm');
+export const validateTime = createFormatRule(isTime, 'Enter a time as HH:mm, such as 10:00');
 
 export const validateTimestamp = createFormatRule(
   (text) => isCalendarDate(TIMESTAMP_PATTERN.exec(text)?.[1] ?? ''),
@@ -51,11 +63,12 @@ export const validateObject: Rule = (value) => (isObject(value) ? null : 'Must b
 export function createTextRule({ maxLength, allowEmpty, validate }: TextOptions): Rule {
   return (value) => {
     if (typeof value !== 'string') return 'Must be text';
-    if (value === '') return allowEmpty ? null : 'Must not be empty';
-    if (Array.from(value).length > maxLength) return `Use at most ${maxLength} characters`;
+    if (value === '') return allowEmpty ? null : REQUIRED_MESSAGE;
+    if (Array.from(value).length > maxLength)
+      return `Use at most ${formatNumber(maxLength)} characters`;
     // PostgreSQL can store neither of these.
     if (value.includes('\0') || UNPAIRED_SURROGATE_PATTERN.test(value)) {
-      return 'Contains a character that cannot be stored';
+      return 'This has a character that can’t be saved. Try typing it instead of pasting.';
     }
     return validate?.(value) ?? null;
   };
@@ -65,20 +78,18 @@ export function createNumberRule({ min, max, isInteger }: NumberOptions): Rule {
   return (value) => {
     const isInRange = typeof value === 'number' && value >= min && value <= max;
     if (isInRange && (!isInteger || Number.isInteger(value))) return null;
-    return `Must be a ${isInteger ? 'whole number' : 'number'} from ${min} to ${max}`;
+    return `Enter a ${isInteger ? 'whole number' : 'number'} from ${formatNumber(min)} to ${formatNumber(max)}`;
   };
 }
 
 export function createListRule(validateItem: Rule, options: ListOptions): Rule {
-  const { minItems = 0, maxItems, uniqueItems } = options;
+  const { itemName, isRequired, maxItems, uniqueItems } = options;
   return (value) => {
     if (!Array.isArray(value)) return 'Must be a list';
-    if (value.length < minItems) return `Add at least ${minItems}`;
-    if (value.length > maxItems) return `Use at most ${maxItems}`;
-    for (const [index, item] of value.entries()) {
-      const message = validateItem(item);
-      if (message) return `Item ${index + 1}: ${message}`;
-    }
-    return uniqueItems && new Set(value).size < value.length ? 'Must not repeat an item' : null;
+    if (isRequired && value.length === 0) return `Add at least one ${itemName}`;
+    if (value.length > maxItems) return `Add at most ${formatNumber(maxItems)} ${itemName}s`;
+    const hasDuplicate = uniqueItems && new Set(value).size < value.length;
+    if (hasDuplicate) return `Add each ${itemName} only once`;
+    return value.map(validateItem).find((message) => message !== null) ?? null;
   };
 }

@@ -37,7 +37,7 @@ export class CreateExhibition {
   @IdField()
   hallId!: string;
 
-  @IdListField({ maxItems: MAX_ARTISTS_PER_EXHIBITION })
+  @IdListField({ itemName: 'artist', maxItems: MAX_ARTISTS_PER_EXHIBITION })
   artistIds!: string[];
 
   @DateField()
@@ -51,7 +51,7 @@ export class CreateExhibition {
   hoursOverride?: WeeklyHours | null;
 
   @Optional()
-  @DateListField({ maxItems: MAX_CLOSED_DATES })
+  @DateListField({ itemName: 'closed date', maxItems: MAX_CLOSED_DATES })
   extraClosedDates?: string[];
 
   @Nullable()
@@ -101,7 +101,7 @@ export class FollowerCountQuery {
   @Transform(({ value }: { value: unknown }) =>
     typeof value === 'string' ? value.split(',').filter(Boolean) : value,
   )
-  @IdListField({ maxItems: MAX_ARTISTS_PER_EXHIBITION })
+  @IdListField({ itemName: 'artist', maxItems: MAX_ARTISTS_PER_EXHIBITION })
   artistIds?: string[];
 
   /** The exhibition being edited. Followers who already have it in their feed are not counted. */

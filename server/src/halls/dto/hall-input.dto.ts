@@ -52,11 +52,11 @@ export class CreateHall {
   weeklyHours!: WeeklyHours;
 
   @Optional()
-  @DateListField({ maxItems: MAX_CLOSED_DATES })
+  @DateListField({ itemName: 'closed date', maxItems: MAX_CLOSED_DATES })
   closedDates?: string[];
 
   @Optional()
-  @ObjectListField(SpecialHours, { maxItems: MAX_SPECIAL_HOURS })
+  @ObjectListField(SpecialHours, { itemName: 'special date', maxItems: MAX_SPECIAL_HOURS })
   specialHours?: SpecialHours[];
 
   @Optional()

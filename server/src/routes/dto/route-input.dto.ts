@@ -81,11 +81,11 @@ export class PlanRequest {
   @NumberField(VISIT_MINUTES_RANGE)
   visitMinutes!: number;
 
-  @IdListField({ minItems: 1, maxItems: MAX_ROUTE_STOPS })
+  @IdListField({ itemName: 'stop', isRequired: true, maxItems: MAX_ROUTE_STOPS })
   exhibitionIds!: string[];
 
   @Optional()
-  @ObjectListField(StopOptions, { maxItems: MAX_ROUTE_STOPS })
+  @ObjectListField(StopOptions, { itemName: 'stop', maxItems: MAX_ROUTE_STOPS })
   stopOptions?: StopOptions[];
 
   /** The last visit ends by this time. */
