@@ -12,6 +12,7 @@ import {
   getIds,
   PAST_DATES,
 } from './support/factories';
+import { acquireLock, waitUntilQueryIsBlocked } from './support/locks';
 import { useTestApplication } from './support/test-application';
 
 const api = useTestApplication();
@@ -68,6 +69,21 @@ it("finds a hall and its exhibition by the hall's name", async () => {
 it('finds an exhibition by the new name of its artist', async () => {
   const { id, artistIds } = await createExhibition(api);
   await api.get(ArtistsService).updateArtist(artistIds[0], { name: 'Mina Seo' });
+  expect(await searchExhibitionIds('mina')).toEqual([id]);
+});
+
+it('finds an exhibition that was created while its artist was being renamed', async () => {
+  const artist = await createArtist(api);
+  const commitRename = await acquireLock(
+    api.databaseUrl,
+    `UPDATE artist SET name = 'Mina Seo' WHERE id = '${artist.id}'`,
+  );
+  const creation = createExhibition(api, { artistIds: [artist.id] });
+  await waitUntilQueryIsBlocked(api.databaseUrl);
+
+  await commitRename();
+
+  const { id } = await creation;
   expect(await searchExhibitionIds('mina')).toEqual([id]);
 });
 

@@ -79,13 +79,14 @@ export class ExhibitionEditingRepository {
     );
   }
 
-  /** Null for an unknown hall. The lock keeps the hall's coordinates until the commit. */
+  /** Null for an unknown hall. The locks keep the coordinates and names until the commit. */
   lockReferences(hallId: string, artistIds: string[]): Promise<References | null> {
     return this.database.queryOptional(
       {
         name: 'lock-exhibition-references',
         text: `SELECT lat, lng, get_local_date(time_zone) AS "localDate",
-                 (SELECT count(*) FROM artist WHERE id = ANY ($2)) AS "artistCount",
+                 (SELECT count(*) FROM (SELECT FROM artist WHERE id = ANY ($2) FOR SHARE) locked)
+                   AS "artistCount",
                  EXISTS (SELECT FROM follow WHERE target_id = ANY ($2::uuid[] || $1::uuid))
                    AS "hasFollowers"
                FROM hall WHERE id = $1 FOR SHARE`,
