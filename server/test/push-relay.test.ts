@@ -19,8 +19,11 @@ import { useTestApplication } from './support/test-application';
 
 interface RelayRequest extends PushMessage {
   idempotencyKey: unknown;
+  authorization?: string;
   status: number | null;
 }
+
+const MESSAGE = { token: 'token', title: 'Title', body: 'Body', exhibitionId: 'id' };
 
 let relayUrl: string;
 let requests: RelayRequest[];
@@ -31,7 +34,8 @@ const relay = createServer((request, response) => {
   void json(request).then((body) => {
     const message = body as PushMessage;
     const status = getRelayStatus(message);
-    requests.push({ ...message, idempotencyKey: request.headers['idempotency-key'], status });
+    const { authorization, 'idempotency-key': idempotencyKey } = request.headers;
+    requests.push({ ...message, idempotencyKey, authorization, status });
     if (status) response.writeHead(status).end();
   });
 });
@@ -136,9 +140,20 @@ it('sends a held push when the exhibition is republished', async () => {
   expect(getAcceptedTokens()).toEqual([follower.pushToken]);
 });
 
+it('sends the credentials of the URL as basic authentication', async () => {
+  getRelayStatus = () => 204;
+  const url = relayUrl.replace('//', '//hallway:p%40ss@');
+  await new WebhookPushSender(url).sendPush(MESSAGE, 'key');
+  expect(requests).toMatchObject([{ authorization: `Basic ${btoa('hallway:p@ss')}` }]);
+});
+
+it('does not retry a token that the relay reports as gone', async () => {
+  getRelayStatus = () => 410;
+  await expect(new WebhookPushSender(relayUrl).sendPush(MESSAGE, 'key')).resolves.toBeUndefined();
+});
+
 it('times out when the relay does not answer', async () => {
   getRelayStatus = () => null;
-  const message = { token: 'token', title: 'Title', body: 'Body', exhibitionId: 'id' };
-  const sending = new WebhookPushSender(relayUrl, 20).sendPush(message, 'key');
+  const sending = new WebhookPushSender(relayUrl, 20).sendPush(MESSAGE, 'key');
   await expect(sending).rejects.toMatchObject({ name: 'TimeoutError' });
 });

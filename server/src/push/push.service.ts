@@ -32,7 +32,9 @@ export class PushService {
       return results.filter((result) => result.status === 'rejected');
     });
     if (failures.length > 0) {
-      throw new Error(`${failures.length} pushes failed, the first with ${failures[0].reason}`);
+      throw new Error(
+        `${failures.length} pushes of exhibition ${batch.exhibitionId} failed: ${failures[0].reason}`,
+      );
     }
   }
 

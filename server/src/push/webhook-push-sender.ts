@@ -1,3 +1,5 @@
+import { unescape } from 'node:querystring';
+
 import type { PushMessage, PushSender } from './push-sender';
 
 const DEFAULT_TIMEOUT_MS = 5_000;
@@ -6,15 +8,26 @@ const INVALID_TOKEN_STATUS = 410;
 
 /** POSTs each push to the operator's relay. */
 export class WebhookPushSender implements PushSender {
+  private readonly url: URL;
+  private readonly headers: Record<string, string> = { 'Content-Type': 'application/json' };
+
   constructor(
-    private readonly webhookUrl: string,
+    webhookUrl: string,
     private readonly timeoutMs = DEFAULT_TIMEOUT_MS,
-  ) {}
+  ) {
+    this.url = new URL(webhookUrl);
+    // fetch rejects a URL that has credentials, with an error message that quotes them.
+    if (this.url.username || this.url.password) {
+      this.headers.Authorization = createBasicAuthorization(this.url);
+      this.url.username = '';
+      this.url.password = '';
+    }
+  }
 
   async sendPush(message: PushMessage, idempotencyKey: string): Promise<void> {
-    const response = await fetch(this.webhookUrl, {
+    const response = await fetch(this.url, {
       method: 'POST',
-      headers: { 'Content-Type': 'application/json', 'Idempotency-Key': idempotencyKey },
+      headers: { ...this.headers, 'Idempotency-Key': idempotencyKey },
       body: JSON.stringify(message),
       redirect: 'error',
       signal: AbortSignal.timeout(this.timeoutMs),
@@ -25,4 +38,8 @@ export class WebhookPushSender implements PushSender {
       throw new Error(`The push relay responded with status ${response.status}`);
     }
   }
+}
+
+function createBasicAuthorization({ username, password }: URL): string {
+  return `Basic ${Buffer.from(unescape(`${username}:${password}`)).toString('base64')}`;
 }
