@@ -7,6 +7,7 @@ import type { DestinationStream } from 'pino';
 import { InputValidationPipe } from './common/validation';
 import type { Config } from './config/config';
 import { installBodyParser } from './http/body-parser';
+import { disableCaching } from './http/cache-control';
 import { ConnectionDrainer } from './http/connection-drainer';
 import { ErrorFilter } from './http/error.filter';
 import { createLogger, createRequestLogger } from './http/logger';
@@ -40,9 +41,11 @@ export async function createApplication(
 
   app.getHttpServer().keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   app.set('trust proxy', config.trustProxy);
+  app.set('etag', false);
   app.use(app.get(ConnectionDrainer).trackResponse);
   app.use(createRequestLogger(logger));
   app.use(helmet());
+  app.use(disableCaching);
   app.enableCors({ origin: config.corsOrigins });
   app.use(createRateLimiter(config.rateLimitPerMinute));
   app.use('/auth', createRateLimiter(config.authRateLimitPerMinute));

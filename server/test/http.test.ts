@@ -19,6 +19,11 @@ it('sets security headers', async () => {
   await api.request('get', '/health').expect('X-Content-Type-Options', 'nosniff');
 });
 
+it('forbids caching of a response', async () => {
+  const { token } = await api.signIn();
+  await api.request('get', '/me', token).expect('Cache-Control', 'no-store');
+});
+
 it.each([
   ['allows a configured origin', ALLOWED_ORIGIN, ALLOWED_ORIGIN],
   ['does not allow another origin', 'https://other.test', undefined],
