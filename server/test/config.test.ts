@@ -18,6 +18,7 @@ it.each([
   ['SMTP_URL', 'localhost:25'],
   ['MAIL_FROM', 'Hallway'],
   ['AUTH_CODE_SECRET', 'short'],
+  ['QUERY_TIMEOUT_MS', '15s'],
   ['PORT', '70000'],
   ['CORS_ORIGINS', 'example.com'],
   ['TRUST_PROXY', 'true'],

@@ -2,12 +2,14 @@ import { isIP } from 'node:net';
 
 const LOG_LEVELS = ['silent', 'error', 'warn', 'info', 'debug'];
 const MIN_SECRET_LENGTH = 32;
+const MAX_QUERY_TIMEOUT_MS = 600_000;
 
 /** Injection token of {@link Config}. */
 export const CONFIG = Symbol('CONFIG');
 
 export interface Config {
   databaseUrl: string;
+  queryTimeoutMs: number;
   smtpUrl: string;
   mailFrom: string;
   authCodeSecret: string;
@@ -29,6 +31,10 @@ export class ConfigError extends Error {}
 export function loadConfig(environment: Environment): Config {
   return {
     databaseUrl: readDatabaseUrl(environment),
+    queryTimeoutMs: readInteger(environment, 'QUERY_TIMEOUT_MS', {
+      defaultValue: 15_000,
+      max: MAX_QUERY_TIMEOUT_MS,
+    }),
     smtpUrl: readUrl(environment, 'SMTP_URL', ['smtp', 'smtps']),
     mailFrom: readMailFrom(environment),
     authCodeSecret: readSecret(environment, 'AUTH_CODE_SECRET'),

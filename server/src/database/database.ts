@@ -8,17 +8,23 @@ import {
 } from '@nestjs/common';
 import { DatabaseError, type Pool, type PoolClient, type QueryResultRow } from 'pg';
 
-import { CONFIG, type Config } from '../config/config';
+import { CONFIG } from '../config/config';
 import { createPool } from './pool';
 import { createTypeParsers } from './type-parsers';
 
 const MAX_CONNECTION_COUNT = 10;
 
-/** SQLSTATE classes that a retry can resolve: connection, deadlock, resources, lock, shutdown. */
+/** SQLSTATE classes that a retry can resolve: connection, deadlock, resources, lock, timeout. */
 const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|55|57)/;
 
 /** SQL text; with a name, it is prepared once per connection. */
 export type Statement = string | { name: string; text: string };
+
+interface DatabaseConfig {
+  databaseUrl: string;
+  /** Absent in commands, whose bulk statements have no time limit. */
+  queryTimeoutMs?: number;
+}
 
 interface Transaction {
   client: PoolClient;
@@ -30,14 +36,11 @@ export class Database implements OnApplicationShutdown {
   private readonly pool: Pool;
   private readonly currentTransaction = new AsyncLocalStorage<Transaction>();
 
-  constructor(@Inject(CONFIG) config: Pick<Config, 'databaseUrl'>) {
-    this.pool = createPool({
-      connectionString: config.databaseUrl,
-      max: MAX_CONNECTION_COUNT,
-      // Concurrent queries of one transaction are sent without waiting for each other's results.
-      pipeline: true,
-      types: createTypeParsers(),
-    });
+  constructor(@Inject(CONFIG) { databaseUrl, queryTimeoutMs }: DatabaseConfig) {
+    this.pool = createPool(
+      { connectionString: databaseUrl, max: MAX_CONNECTION_COUNT, types: createTypeParsers() },
+      queryTimeoutMs,
+    );
   }
 
   /** Runs inside the caller's transaction, if there is one. */
@@ -102,7 +105,7 @@ export class Database implements OnApplicationShutdown {
   }
 }
 
-/** Turns a connection failure into a 503. Errors in a statement pass through. */
+/** Turns a connection failure or a timeout into a 503. Errors in a statement pass through. */
 function rethrowError(error: unknown): never {
   const isStatementError =
     error instanceof DatabaseError &&

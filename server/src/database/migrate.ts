@@ -1,10 +1,8 @@
-import { join } from 'node:path';
-
 import { Logger as WorkerLogger, runMigrations as runWorkerMigrations } from 'graphile-worker';
 import { runner } from 'node-pg-migrate';
 
-import { SERVER_DIRECTORY } from '../config/server-directory';
 import { loadBundledGazetteer } from '../gazetteer/loading/load-bundled-gazetteer';
+import { MIGRATIONS_DIRECTORY, MIGRATIONS_TABLE } from './migration-status';
 
 const discardLog = () => undefined;
 
@@ -15,8 +13,8 @@ const discardLog = () => undefined;
 export async function migrateDatabase(databaseUrl: string): Promise<string[]> {
   const migrations = await runner({
     databaseUrl,
-    dir: join(SERVER_DIRECTORY, 'migrations'),
-    migrationsTable: 'migration',
+    dir: MIGRATIONS_DIRECTORY,
+    migrationsTable: MIGRATIONS_TABLE,
     direction: 'up',
     singleTransaction: true,
     advisoryLockMode: 'wait',

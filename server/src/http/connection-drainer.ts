@@ -1,11 +1,16 @@
-import { Injectable, type OnModuleDestroy } from '@nestjs/common';
+import { Inject, Injectable, type OnModuleDestroy } from '@nestjs/common';
 import type { RequestHandler, Response } from 'express';
+import type { Logger } from 'pino';
+
+import { LOGGER } from './logger';
 
 /** A busy keep-alive connection would hold up shutdown, so each ends after its current response. */
 @Injectable()
 export class ConnectionDrainer implements OnModuleDestroy {
   private readonly activeResponses = new Set<Response>();
   private isShuttingDown = false;
+
+  constructor(@Inject(LOGGER) private readonly logger: Logger) {}
 
   readonly trackResponse: RequestHandler = (_request, response, next) => {
     this.activeResponses.add(response);
@@ -15,6 +20,7 @@ export class ConnectionDrainer implements OnModuleDestroy {
   };
 
   onModuleDestroy(): void {
+    this.logger.info({ activeRequestCount: this.activeResponses.size }, 'Shutting down');
     this.isShuttingDown = true;
     this.activeResponses.forEach(closeAfterResponse);
   }

@@ -17,12 +17,22 @@ import { CONFIG, type Config } from '../config/config';
 import { createPool } from '../database/pool';
 import { LOGGER } from '../http/logger';
 import { PushService } from '../push/push.service';
-import { DELIVER_PUSHES_TASK, PURGE_EXPIRED_TASK, type PushBatch } from './task-names';
+import {
+  DELIVER_PUSHES_TASK,
+  PURGE_EXPIRED_TASK,
+  type PushBatch,
+  UNLOCK_STALE_JOBS_TASK,
+} from './task-names';
 
 const WORKER_COUNT = 2;
 const RESTART_DELAY_MS = 1_000;
-const HOURLY_PURGE_CRONTAB = `17 * * * * ${PURGE_EXPIRED_TASK}`;
+/** A push job takes at most the relay's timeout of 5 s. */
+const STALE_LOCK_SECONDS = 120;
 const PINO_LEVELS = { error: 'error', warning: 'warn', info: 'debug', debug: 'trace' } as const;
+
+export const CRONTAB = `
+17 * * * * ${PURGE_EXPIRED_TASK}
+*/5 * * * * ${UNLOCK_STALE_JOBS_TASK}`;
 
 /** Runs queued and scheduled jobs in every instance. The queue gives each job to one worker. */
 @Injectable()
@@ -41,7 +51,10 @@ export class JobRunner implements OnApplicationBootstrap, BeforeApplicationShutd
     private readonly codes: SignInCodesService,
   ) {
     // One connection listens for new jobs.
-    this.pool = createPool({ connectionString: config.databaseUrl, max: WORKER_COUNT + 1 });
+    this.pool = createPool(
+      { connectionString: config.databaseUrl, max: WORKER_COUNT + 1 },
+      config.queryTimeoutMs,
+    );
   }
 
   async onApplicationBootstrap(): Promise<void> {
@@ -57,12 +70,26 @@ export class JobRunner implements OnApplicationBootstrap, BeforeApplicationShutd
     await this.pool.end();
   }
 
-  async purgeExpiredRecords(): Promise<void> {
+  private async purgeExpiredRecords(): Promise<void> {
     await this.sessions.purgeExpiredSessions();
     await this.codes.purgeExpiredCodes();
   }
 
-  /** The runner stops when it cannot record a job's result, as when the database is down. */
+  /**
+   * The queue keeps the jobs of a killed instance locked for four hours. Unlocking a job that is
+   * still running is safe, because every task is idempotent and pushes are sent under row locks.
+   */
+  async unlockStaleJobs(minLockSeconds: number): Promise<void> {
+    await this.pool.query(
+      `SELECT graphile_worker.force_unlock_workers(ARRAY(
+         SELECT locked_by FROM graphile_worker.jobs
+         WHERE locked_at < now() - make_interval(secs => $1)
+       ))`,
+      [minLockSeconds],
+    );
+  }
+
+  /** The runner stops when it cannot fetch a job or record its result, as when the database is down. */
   private async superviseRunner(): Promise<void> {
     const logError = (error: unknown) => this.logger.error({ err: error }, 'Job runner failed');
     for (;;) {
@@ -75,7 +102,7 @@ export class JobRunner implements OnApplicationBootstrap, BeforeApplicationShutd
   }
 
   private async restartRunner(): Promise<void> {
-    // The stopped runner's jobs would otherwise stay locked for four hours.
+    // The stopped runner's jobs would otherwise stay locked until they are stale.
     await this.pool.query('SELECT graphile_worker.force_unlock_workers($1)', [[this.workerPoolId]]);
     await this.startRunner();
     if (this.isShuttingDown) await this.stopRunner();
@@ -84,11 +111,16 @@ export class JobRunner implements OnApplicationBootstrap, BeforeApplicationShutd
   private async startRunner(): Promise<void> {
     const events: WorkerEvents = new EventEmitter();
     events.on('pool:create', ({ workerPool }) => (this.workerPoolId = workerPool.id));
+    // A runner whose first query failed caches that error and never fetches a job again.
+    events.once('worker:getJob:error', ({ error }) => {
+      this.logger.error({ err: error }, 'Job runner failed to fetch a job');
+      void this.stopRunner();
+    });
     this.runner = await run({
       pgPool: this.pool,
       concurrency: WORKER_COUNT,
       noHandleSignals: true,
-      crontab: HOURLY_PURGE_CRONTAB,
+      crontab: CRONTAB,
       events,
       // Without batching, a failure to record a result is an unhandled rejection.
       preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
@@ -96,6 +128,7 @@ export class JobRunner implements OnApplicationBootstrap, BeforeApplicationShutd
       taskList: {
         [DELIVER_PUSHES_TASK]: (payload) => this.push.deliverBatch(payload as PushBatch),
         [PURGE_EXPIRED_TASK]: () => this.purgeExpiredRecords(),
+        [UNLOCK_STALE_JOBS_TASK]: () => this.unlockStaleJobs(STALE_LOCK_SECONDS),
       },
     });
   }

@@ -5,6 +5,7 @@ import { type Mail, type MailSender, RecipientRejectedError } from './mail-sende
 
 /** Below the app's request timeout, so that the visitor sees the 503. */
 const SMTP_TIMEOUT_MS = 8_000;
+const TIMEOUT_OPTIONS = ['dnsTimeout', 'connectionTimeout', 'greetingTimeout', 'socketTimeout'];
 const FIRST_PERMANENT_FAILURE_CODE = 500;
 
 interface SmtpError {
@@ -19,7 +20,7 @@ export class SmtpMailSender implements MailSender {
   constructor({ smtpUrl, mailFrom }: Pick<Config, 'smtpUrl' | 'mailFrom'>) {
     // nodemailer reads transport options from the URL. The operator's own values take precedence.
     const url = new URL(smtpUrl);
-    for (const option of ['connectionTimeout', 'greetingTimeout', 'socketTimeout']) {
+    for (const option of TIMEOUT_OPTIONS) {
       if (!url.searchParams.has(option)) url.searchParams.set(option, String(SMTP_TIMEOUT_MS));
     }
     this.transporter = createTransport(url.href, { from: mailFrom });
