@@ -74,8 +74,9 @@ export class HallsService {
       }
 
       const hall = await this.repository.updateHall(id, fields);
-      if (hall.name !== current.name)
+      if (hall.name !== current.name) {
         await this.exhibitionEditing.refreshSearchText({ hallId: id });
+      }
       return hall;
     });
   }

@@ -75,16 +75,15 @@ export class RoutesService {
   }
 
   private async toRoutes(rows: RouteRow[]): Promise<Route[]> {
-    const exhibitions = await this.exhibitions.getExhibitions(
-      rows.flatMap((row) => row.exhibitionIds),
-    );
+    const ids = new Set(rows.flatMap((row) => row.exhibitionIds));
+    const exhibitions = await this.exhibitions.getExhibitions([...ids]);
+    const exhibitionsById = new Map(exhibitions.map((exhibition) => [exhibition.id, exhibition]));
     return rows.map((row) => ({
       ...row,
-      // The exhibitions are in the order of the rows, so each row takes the next ones.
-      exhibitions: exhibitions.splice(0, row.exhibitionIds.length).map((exhibition) => ({
-        ...exhibition,
-        availability: getAvailability(exhibition, row.date),
-      })),
+      exhibitions: row.exhibitionIds.map((id) => {
+        const exhibition = requireFound(exhibitionsById.get(id), 'Exhibition');
+        return { ...exhibition, availability: getAvailability(exhibition, row.date) };
+      }),
     }));
   }
 }
