@@ -1,10 +1,10 @@
 import {
   addDays,
-  WEEKDAY_NAMES,
   type HallSchedule,
   type Hours,
   type SpecialHours,
   type Weekday,
+  WEEKDAY_NAMES,
   type WeeklyHours,
 } from '@hallway/core';
 

@@ -1,6 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useFollowToggle, type NamedFollowTarget } from '../../hooks/useFollowToggle';
+import { type NamedFollowTarget, useFollowToggle } from '../../hooks/useFollowToggle';
 import { Button } from '../Button';
 import { Title } from '../Title';
 import { Overline } from './Overline';

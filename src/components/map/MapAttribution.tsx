@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import type { MapCredit } from '../../services/map';
-import { RADII, SCREEN_MARGIN } from '../../theme/metrics';
+import { RADII } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/theme';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -47,15 +47,15 @@ function CreditLabel({ label }: { label: string }) {
 const useStyles = createStylesHook((colors) => ({
   container: {
     position: 'absolute',
-    left: SCREEN_MARGIN,
-    right: SCREEN_MARGIN,
+    left: 12,
+    right: 12,
     alignItems: 'flex-start',
     pointerEvents: 'box-none',
   },
   credits: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: 6,
+    columnGap: 10,
     paddingHorizontal: 8,
     borderRadius: RADII.small,
     backgroundColor: colors.background,

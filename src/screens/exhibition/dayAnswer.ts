@@ -1,13 +1,13 @@
 import {
   addDays,
+  type ExhibitionSchedule,
   formatTime,
   getAvailability,
+  type Hours,
   MAX_CLOSED_DATES,
   parseTime,
   STATUS_LABELS,
   WEEKDAYS,
-  type ExhibitionSchedule,
-  type Hours,
 } from '@hallway/core';
 
 import type { Exhibition } from '../../api/types';

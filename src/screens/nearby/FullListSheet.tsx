@@ -1,9 +1,9 @@
 import {
-  useEffect,
-  useEffectEvent,
   type ComponentRef,
   type ReactNode,
   type RefObject,
+  useEffect,
+  useEffectEvent,
 } from 'react';
 import { useWindowDimensions } from 'react-native';
 import RBSheet from 'react-native-raw-bottom-sheet';
@@ -54,7 +54,11 @@ export function FullListSheet({ sheetRef, onClose, search, summary }: FullListSh
         'aria-label': summary.title,
       }}
     >
-      <SheetContent onHidden={runPendingAction}>
+      <SheetContent
+        hasRows={summary.status === 'loaded'}
+        onClose={onClose}
+        onHidden={runPendingAction}
+      >
         <PanelHeader
           title={summary.title}
           subtitle={summary.subtitle}
@@ -74,8 +78,25 @@ export function FullListSheet({ sheetRef, onClose, search, summary }: FullListSh
   );
 }
 
-/** RBSheet's `onClose` precedes the dismissal on iOS, and the unmount of its content follows it. */
-function SheetContent({ onHidden, children }: { onHidden: () => void; children: ReactNode }) {
+interface SheetContentProps {
+  hasRows: boolean;
+  onClose: () => void;
+  onHidden: () => void;
+  children: ReactNode;
+}
+
+/** Mounted only while the sheet is on screen. */
+function SheetContent({ hasRows, onClose, onHidden, children }: SheetContentProps) {
+  // A link or a push can open a screen, which would otherwise appear under the modal.
+  const isFocused = useIsFocused();
+  const closeSheet = useEffectEvent(onClose);
+  useEffect(() => {
+    if (!isFocused || !hasRows) {
+      closeSheet();
+    }
+  }, [isFocused, hasRows]);
+
+  // RBSheet's own `onClose` precedes the dismissal on iOS, whereas this unmount follows it.
   const notifyHidden = useEffectEvent(onHidden);
   useEffect(() => () => notifyHidden(), []);
   return children;

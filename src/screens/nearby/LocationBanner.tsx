@@ -8,7 +8,7 @@ import { useServices } from '../../services/services';
 const TEXTS = {
   denied: { title: 'Location is off', message: 'Allow it to see what’s near you.' },
   timedOut: { title: 'Couldn’t find your location', message: 'The signal is weak here.' },
-  available: { title: 'Location is approximate', message: 'Distances may be off.' },
+  available: { title: 'Approximate location', message: 'Distances may be off.' },
 };
 
 interface LocationBannerProps {

@@ -1,4 +1,4 @@
-import { getDistanceMeters, type Coordinates } from '@hallway/core';
+import { type Coordinates, getDistanceMeters } from '@hallway/core';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';

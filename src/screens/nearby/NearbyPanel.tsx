@@ -1,6 +1,5 @@
 import type { Coordinates } from '@hallway/core';
-import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect, useRef } from 'react';
+import { useRef } from 'react';
 
 import { FullListSheet, type FullListSheetRef } from './FullListSheet';
 import { PanelFrame } from './PanelFrame';
@@ -29,14 +28,6 @@ export function NearbyPanel(props: NearbyPanelProps) {
   );
 
   const sheetRef = useRef<FullListSheetRef>(null);
-  const closeSheet = useCallback(() => sheetRef.current?.close(), []);
-  // A link or a push can open a screen, which would otherwise appear under the modal.
-  const isFocused = useIsFocused();
-  useEffect(() => {
-    if (!isFocused || !hasRows) {
-      closeSheet();
-    }
-  }, [isFocused, hasRows, closeSheet]);
 
   return (
     <>
@@ -58,7 +49,12 @@ export function NearbyPanel(props: NearbyPanelProps) {
           />
         )}
       </PanelFrame>
-      <FullListSheet sheetRef={sheetRef} onClose={closeSheet} search={search} summary={summary} />
+      <FullListSheet
+        sheetRef={sheetRef}
+        onClose={() => sheetRef.current?.close()}
+        search={search}
+        summary={summary}
+      />
     </>
   );
 }

@@ -1,10 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import type { TabScreenProps } from '../../navigation/types';
 import { RADII, SCREEN_MARGIN, SHADOWS } from '../../theme/metrics';
+import { createStylesHook } from '../../theme/theme';
 import { MapStatus } from './MapStatus';
 import { NearbyMap } from './NearbyMap';
 import { NearbyPanel } from './NearbyPanel';
@@ -17,6 +18,7 @@ const SEARCH_BAR_MARGIN = 8;
 const PANEL_OVERLAP = RADII.extraLarge;
 
 export function NearbyScreen({ route }: TabScreenProps<'Nearby'>) {
+  const styles = useStyles();
   const searchBarTop = useSafeAreaInsets().top + SEARCH_BAR_MARGIN;
   const { selection, canSearchViewport, ...mapState } = useMapState(route.params);
   const { viewport, selectedHallIds, actions } = mapState;
@@ -67,7 +69,7 @@ export function NearbyScreen({ route }: TabScreenProps<'Nearby'>) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook((colors) => ({
   mapArea: { flex: 1, marginBottom: -PANEL_OVERLAP },
   topControls: {
     position: 'absolute',
@@ -82,6 +84,8 @@ const styles = StyleSheet.create({
     position: 'absolute',
     right: SCREEN_MARGIN,
     bottom: PANEL_OVERLAP + 32,
+    borderWidth: 1,
+    borderColor: colors.border,
     boxShadow: SHADOWS.floating,
   },
-});
+}));

@@ -17,9 +17,7 @@ export function PanelHeader({ title, subtitle, isRefreshing, action }: PanelHead
   return (
     <View style={styles.header}>
       <View aria-live="polite" style={styles.text}>
-        <Title variant="section" maxFontSizeMultiplier={1.4}>
-          {title}
-        </Title>
+        <Title variant="section">{title}</Title>
         {subtitle !== undefined && (
           <Text variant="meta" maxFontSizeMultiplier={1.4}>
             {subtitle}
@@ -35,10 +33,11 @@ export function PanelHeader({ title, subtitle, isRefreshing, action }: PanelHead
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: 10,
+    columnGap: 10,
     paddingHorizontal: SCREEN_MARGIN,
     paddingBottom: 4,
   },
-  text: { flex: 1 },
+  text: { flexGrow: 1, flexBasis: 180 },
 });

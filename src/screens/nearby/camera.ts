@@ -1,8 +1,8 @@
 import {
+  type Coordinates,
   EARTH_RADIUS_METERS,
   getDistanceMeters,
   NEARBY_RADIUS_METERS,
-  type Coordinates,
 } from '@hallway/core';
 
 import type { DistrictWithCount } from '../../api/types';

@@ -1,9 +1,9 @@
 import {
+  type Bounds,
+  type Coordinates,
   EARTH_RADIUS_METERS,
   getBoundsAround,
   wrapLongitude,
-  type Bounds,
-  type Coordinates,
 } from '@hallway/core';
 import type { Position } from 'geojson';
 

@@ -1,17 +1,17 @@
 import {
+  type Bounds,
+  type Coordinates,
   getAvailability,
   getBoundsAround,
   getDistanceMeters,
   isInBounds,
   NEARBY_RADIUS_METERS,
-  type Bounds,
-  type Coordinates,
 } from '@hallway/core';
 
 import type { DistrictWithCount, Exhibition } from '../../api/types';
+import type { UserLocation } from '../../hooks/useUserLocation';
 import { getLocalDateTime } from '../../lib/dates';
 import { getDistrictCenter } from '../../lib/districts';
-import type { UserLocation } from '../../hooks/useUserLocation';
 import type { Position } from '../../services/location';
 
 /** Beyond this distance a hall is taken to be in another city. */

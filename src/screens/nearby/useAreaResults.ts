@@ -2,7 +2,7 @@ import type { Coordinates } from '@hallway/core';
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useMemo } from 'react';
 
-import { toApiError, type ApiError } from '../../api/apiError';
+import { type ApiError, toApiError } from '../../api/apiError';
 import { useGetExhibitionsInBoundsQuery, useGetNearbyExhibitionsQuery } from '../../api/catalogApi';
 import type { Exhibition } from '../../api/types';
 import { useNow } from '../../hooks/useNow';
@@ -13,8 +13,8 @@ import {
   filterCurrent,
   filterOpenInArea,
   getDistrictBounds,
-  sortByDistance,
   type SearchArea,
+  sortByDistance,
 } from './searchArea';
 
 export interface AreaResults {

@@ -5,7 +5,7 @@ import { toApiError } from '../../api/apiError';
 import { useGetDistrictsQuery } from '../../api/catalogApi';
 import { useLocalNow } from '../../hooks/useNow';
 import { useUserLocation } from '../../hooks/useUserLocation';
-import { resolveSearchArea, type AreaSelection } from './searchArea';
+import { type AreaSelection, resolveSearchArea } from './searchArea';
 import { useAreaResults } from './useAreaResults';
 import { useSearchOrigin } from './useSearchOrigin';
 

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
 
 import type { SearchResults } from '../../api/types';

@@ -6,19 +6,21 @@ import { EmptyState, ErrorState } from '../../components/EmptyState';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SkeletonRows } from '../../components/Skeleton';
 import { Spinner } from '../../components/Spinner';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useSearch } from '../../store/catalog/hooks';
 import { SCREEN_MARGIN } from '../../theme/metrics';
 import { ResultList } from './ResultList';
 
 interface SearchOutcomeProps {
   /** Not blank. */
-  query: string;
+  text: string;
   onOpenResult: () => void;
   onClear: () => void;
 }
 
-/** The results of `query`. The previous matches stay on screen until the new ones arrive. */
-export function SearchOutcome({ query, onOpenResult, onClear }: SearchOutcomeProps) {
+/** The results of `text`. The previous matches stay on screen until the new ones arrive. */
+export function SearchOutcome({ text, onOpenResult, onClear }: SearchOutcomeProps) {
+  const query = useDebouncedValue(text);
   const result = useSearch(query);
   const { data, error, isFetching, refetch } = result;
   const [previousData, setPreviousData] = useState(data);

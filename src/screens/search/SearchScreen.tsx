@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { BackButton } from '../../components/BackButton';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useAppDispatch } from '../../store/hooks';
 import { searchRecorded } from '../../store/preferences/preferencesSlice';
 import { SCREEN_MARGIN } from '../../theme/metrics';
@@ -15,7 +14,6 @@ import { SearchSuggestions } from './SearchSuggestions';
 export function SearchScreen() {
   const dispatch = useAppDispatch();
   const [text, setText] = useState('');
-  const query = useDebouncedValue(text.trim());
   const recordSearch = () => {
     dispatch(searchRecorded(text));
   };
@@ -33,10 +31,10 @@ export function SearchScreen() {
           style={styles.field}
         />
       </View>
-      {query === '' || text.trim() === '' ? (
+      {text.trim() === '' ? (
         <SearchSuggestions onSelectQuery={setText} />
       ) : (
-        <SearchOutcome query={query} onOpenResult={recordSearch} onClear={() => setText('')} />
+        <SearchOutcome text={text.trim()} onOpenResult={recordSearch} onClear={() => setText('')} />
       )}
     </Screen>
   );
