@@ -13,7 +13,7 @@ import type { PublicHandlers } from '../handlerTypes';
 import { assertValidFields, findOrThrow, HttpError } from '../httpError';
 import { getExhibition, isPlaced, listCurrentAndUpcoming, listPublished } from '../views';
 
-const MAX_BOUNDS_RESULTS = 200_000;
+const MAX_BOUNDS_RESULTS = 200;
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
 
 function normalizeEmail(email: string): string {
