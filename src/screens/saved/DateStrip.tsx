@@ -12,7 +12,7 @@ import { createStylesHook } from '../../theme/theme';
 const DAY_COUNT = 14;
 const CELL_WIDTH = 50;
 const CELL_GAP = 6;
-const MAX_FONT_SCALE = 1.3;
+const MAX_FONT_SCALE = 1.2;
 
 export interface DateStripProps {
   today: string;
