@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { buildSavedExhibition, buildWeeklyHours } from '../../../../dev/memory-api/factories';
 import { renderApp, TODAY } from '../../../../dev/testing/renderApp';
@@ -67,7 +67,7 @@ test('starts the route at the chosen hall', async () => {
   const { user } = await openBuilder([buildStop('Tide Tables', 300)]);
   await user.press(await findButton(/^Start from/));
   await user.press(await findButton('Tide Tables Hall'));
-  await findButton(/^Start from.*Tide Tables Hall/);
+  await within(await findButton('Start from')).findByText('Tide Tables Hall');
 
   await user.press(await findButton(/^Build route/));
 
