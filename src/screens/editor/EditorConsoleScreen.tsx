@@ -1,6 +1,6 @@
 import { MAX_SEARCH_QUERY_LENGTH } from '@hallway/core';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ActionBar } from '../../components/ActionBar';
 import { Button } from '../../components/Button';
@@ -13,6 +13,7 @@ import type { StackScreenProps } from '../../navigation/types';
 import { SCREEN_MARGIN } from '../../theme/metrics';
 import { ExhibitionList } from './list/ExhibitionList';
 import { ArtistList, DistrictList, HallList } from './list/RecordLists';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 const SEGMENTS = [
   { value: 'exhibition', label: 'Exhibitions' },
@@ -32,20 +33,35 @@ type RecordType = keyof typeof SECTIONS;
 
 export function EditorConsoleScreen({ navigation }: StackScreenProps<'EditorConsole'>) {
   const [recordType, setRecordType] = useState<RecordType>('exhibition');
+  // With the header and the action bar, the keyboard would leave room for one search result.
+  const isKeyboardVisible = useIsKeyboardVisible();
   return (
     <Screen>
-      <ScreenHeader hasBackButton title="Editor console" />
-      <View style={styles.control}>
-        <SegmentedControl segments={SEGMENTS} value={recordType} onChange={setRecordType} />
+      {!isKeyboardVisible && <ScreenHeader hasBackButton title="Editor console" />}
+      <View>
+        {/* Scrolls only with large text, where the four labels exceed a narrow screen. */}
+        <ScrollView
+          horizontal
+          alwaysBounceHorizontal={false}
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.grow}
+        >
+          <View style={[styles.control, styles.grow]}>
+            <SegmentedControl segments={SEGMENTS} value={recordType} onChange={setRecordType} />
+          </View>
+        </ScrollView>
       </View>
       <SearchableList key={recordType} recordType={recordType} />
-      <ActionBar>
-        <Button
-          icon="plus"
-          label={`New ${recordType}`}
-          onPress={() => navigation.navigate(SECTIONS[recordType].formScreen)}
-        />
-      </ActionBar>
+      {!isKeyboardVisible && (
+        <ActionBar>
+          <Button
+            icon="plus"
+            label={`New ${recordType}`}
+            onPress={() => navigation.navigate(SECTIONS[recordType].formScreen)}
+          />
+        </ActionBar>
+      )}
     </Screen>
   );
 }
@@ -69,5 +85,6 @@ function SearchableList({ recordType }: { recordType: RecordType }) {
 }
 
 const styles = StyleSheet.create({
+  grow: { flexGrow: 1 },
   control: { marginHorizontal: SCREEN_MARGIN, marginBottom: 10 },
 });

@@ -8,7 +8,7 @@ import {
   useUpdateExhibitionMutation,
 } from '../../api/editorApi';
 import type { EditorExhibition } from '../../api/types';
-import { IconButton } from '../../components/IconButton';
+import { Button } from '../../components/Button';
 import type { StackScreenProps } from '../../navigation/types';
 import { ExhibitionFields } from './exhibition/ExhibitionFields';
 import {
@@ -83,10 +83,10 @@ function ExhibitionForm({ route, navigation, sourceExhibition, ...source }: Exhi
       subtitle={sourceExhibition && 'a copy · check the dates'}
       saveLabel={getSaveLabel(isPublished, record?.published ?? false)}
       getSavedMessage={getSavedMessage}
-      headerActions={
+      secondaryAction={
         record && (
-          <IconButton
-            icon="content-copy"
+          <Button
+            variant="secondary"
             label="Duplicate"
             onPress={() => navigation.replace('ExhibitionForm', { sourceExhibitionId: record.id })}
           />

@@ -32,7 +32,7 @@ export function ConflictSheet<Values>({
   return (
     <Sheet
       isVisible={isVisible}
-      title={`Someone else changed this ${noun}`}
+      title="Changed by someone else"
       onClose={closeSheet}
       onHidden={runPendingAction}
       actions={[
@@ -40,7 +40,9 @@ export function ConflictSheet<Values>({
         <Button key="save" label="Save my changes" onPress={() => closeAndRun(onSave)} />,
       ]}
     >
-      <Text color="textSecondary">Nothing is saved yet, and what you typed is still here.</Text>
+      <Text color="textSecondary">
+        Another editor saved this {noun} first. What you typed is still here.
+      </Text>
       {remoteFieldNames.length > 0 && (
         <Banner
           tone="positive"

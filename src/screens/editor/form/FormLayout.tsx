@@ -4,12 +4,12 @@ import { type FieldValues, useFormState } from 'react-hook-form';
 
 import { ActionBar } from '../../../components/ActionBar';
 import { Button } from '../../../components/Button';
+import { LeaveGuard } from '../../../components/LeaveGuard';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { showToast } from '../../../lib/toast';
 import { ConflictSheet } from './ConflictSheet';
 import { FormScrollView } from './FormScrollView';
-import { LeaveGuard } from './LeaveGuard';
 import { SaveNotice } from './SaveNotice';
 import type { RecordForm } from './useRecordForm';
 
@@ -20,7 +20,8 @@ interface FormLayoutProps<Stored, Values extends FieldValues> {
   onSaved?: (record: Stored) => void;
   subtitle?: string;
   saveLabel?: string;
-  headerActions?: ReactNode;
+  /** Shown beside the save button. */
+  secondaryAction?: ReactNode;
   children: ReactNode;
 }
 
@@ -30,7 +31,7 @@ export function FormLayout<Stored, Values extends FieldValues>({
   onSaved,
   subtitle = 'editor console',
   saveLabel = `Save ${recordForm.definition.noun}`,
-  headerActions,
+  secondaryAction,
   children,
 }: FormLayoutProps<Stored, Values>) {
   const { form, definition, isNew, submitResult, savedRecord, submitForm } = recordForm;
@@ -50,12 +51,7 @@ export function FormLayout<Stored, Values extends FieldValues>({
 
   return (
     <Screen>
-      <ScreenHeader
-        hasBackButton
-        title={`${isNew ? 'New' : 'Edit'} ${noun}`}
-        subtitle={subtitle}
-        actions={headerActions}
-      />
+      <ScreenHeader hasBackButton title={`${isNew ? 'New' : 'Edit'} ${noun}`} subtitle={subtitle} />
       <FormScrollView firstError={submitResult?.status === 'invalid' ? submitResult : null}>
         {/* A reset also discards the inputs' own state, such as a map's camera. */}
         <Fragment key={recordForm.resetCount}>{children}</Fragment>
@@ -65,6 +61,7 @@ export function FormLayout<Stored, Values extends FieldValues>({
         isNew={isNew}
       />
       <ActionBar>
+        {secondaryAction}
         <Button
           label={saveLabel}
           isLoading={isSubmitting || savedRecord !== null}

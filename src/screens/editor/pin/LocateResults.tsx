@@ -43,12 +43,17 @@ export function LocateResults({ placement, coordinates }: LocateResultsProps) {
   }
 
   const otherResults = results.filter((result) => !isSamePoint(result, coordinates));
-  if (otherResults.length === 0) return null;
+  const isAtAppliedResult = isSamePoint(appliedResult, coordinates);
+  if (otherResults.length === 0) {
+    return (
+      !isAtAppliedResult && <Banner tone="positive" icon="check" title="The pin is already there" />
+    );
+  }
   return (
     <CardList aria-live="polite">
       <View style={styles.header}>
         <Text variant="label" style={styles.title}>
-          {isSamePoint(appliedResult, coordinates) ? 'Other matches' : 'The pin hasn’t moved'}
+          {isAtAppliedResult ? 'Other matches' : 'The pin hasn’t moved'}
         </Text>
         <IconButton
           variant="plain"

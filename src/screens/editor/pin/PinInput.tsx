@@ -39,8 +39,9 @@ export function PinInput({
 }: PinInputProps) {
   const { openSheet, sheetProps } = useSheetState();
   const { appliedResult } = placement;
-  const matchNotice =
-    appliedResult && isSamePoint(appliedResult, value) ? getMatchNotice(appliedResult) : null;
+  const isAtAppliedResult = appliedResult !== null && isSamePoint(appliedResult, value);
+  const matchNotice = isAtAppliedResult ? getMatchNotice(appliedResult) : null;
+  const results = <LocateResults placement={placement} coordinates={value} />;
 
   const movePin = (coordinates: Coordinates) => {
     placement.dismissResults();
@@ -51,6 +52,8 @@ export function PinInput({
 
   return (
     <View style={styles.input}>
+      {/* An outcome that left the pin alone stays beside Locate, where the editor is looking. */}
+      {!isAtAppliedResult && results}
       <PinMap
         coordinates={value}
         camera={camera}
@@ -60,7 +63,7 @@ export function PinInput({
       />
       <View style={styles.footer}>
         <Text variant="caption" color="textMuted">
-          {value && 'Hold the pin to drag it'}
+          {value && 'Hold to drag, or tap'}
         </Text>
         <TextButton
           label={value ? formatCoordinates(value) : 'enter coordinates'}
@@ -69,7 +72,7 @@ export function PinInput({
         />
       </View>
       <FieldError message={error} />
-      <LocateResults placement={placement} coordinates={value} />
+      {isAtAppliedResult && results}
       <CoordinatesSheet
         {...sheetProps}
         coordinates={value}
@@ -84,13 +87,14 @@ export function PinInput({
 }
 
 const styles = StyleSheet.create({
-  input: { gap: 2 },
+  input: { gap: 10 },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: 12,
+    marginVertical: -8,
     paddingHorizontal: 2,
   },
 });

@@ -42,8 +42,13 @@ export function PinMap({ coordinates, camera, notice, overlays, onMove }: PinMap
   const movePin = (point: Coordinates) => onMove(roundCoordinates(point));
   const element = (
     <View style={styles.target}>
-      <View style={[styles.ring, styles.ringFill]} />
-      <View style={styles.ring} />
+      {/* Beside a circle overlay, the ring would read as a second radius. */}
+      {!overlays && (
+        <>
+          <View style={[styles.ring, styles.ringFill]} />
+          <View style={styles.ring} />
+        </>
+      )}
       <MapPin accessibilityLabel="Pin" />
     </View>
   );

@@ -62,7 +62,9 @@ export function SpecialHoursInput({
                   onPress={() => onChange(omitDate(date))}
                 />
                 <Text variant="bodyStrong">{label}</Text>
-                {closedDates.includes(date) && <Tag tone="warning" label="Closed date wins" />}
+                {closedDates.includes(date) && (
+                  <Tag tone="warning" label="Also closed, so ignored" />
+                )}
                 <HoursInput label={label} value={hours} onChange={(next) => setHours(date, next)} />
               </ScheduleRow>
             );
