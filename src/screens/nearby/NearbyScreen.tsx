@@ -19,7 +19,8 @@ const PANEL_OVERLAP = RADII.extraLarge;
 
 export function NearbyScreen({ route }: TabScreenProps<'Nearby'>) {
   const styles = useStyles();
-  const searchBarTop = useSafeAreaInsets().top + SEARCH_BAR_MARGIN;
+  const statusBarHeight = useSafeAreaInsets().top;
+  const searchBarTop = statusBarHeight + SEARCH_BAR_MARGIN;
   const { selection, canSearchViewport, ...mapState } = useMapState(route.params);
   const { viewport, selectedHallIds, actions } = mapState;
   const search = useNearbySearch(selection);
@@ -41,6 +42,7 @@ export function NearbyScreen({ route }: TabScreenProps<'Nearby'>) {
           topInset={searchBarTop + SEARCH_BAR_HEIGHT}
           bottomInset={PANEL_OVERLAP}
         />
+        <View style={[styles.statusBarScrim, { height: statusBarHeight }]} />
         <View style={[styles.topControls, { top: searchBarTop }]}>
           <SearchBar today={search.today} date={search.date} onDateChange={search.setDate} />
           <MapStatus
@@ -71,6 +73,13 @@ export function NearbyScreen({ route }: TabScreenProps<'Nearby'>) {
 
 const useStyles = createStylesHook((colors) => ({
   mapArea: { flex: 1, marginBottom: -PANEL_OVERLAP },
+  // Keeps the clock legible over pins. The shadow fades its lower edge.
+  statusBarScrim: {
+    backgroundColor: colors.background,
+    boxShadow: `0 0 12px 8px ${colors.background}`,
+    opacity: 0.85,
+    pointerEvents: 'none',
+  },
   topControls: {
     position: 'absolute',
     left: SCREEN_MARGIN,

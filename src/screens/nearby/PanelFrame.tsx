@@ -6,8 +6,8 @@ import { Touchable } from '../../components/Touchable';
 import { MIN_TARGET_SIZE, RADII, SHADOWS } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/theme';
 
-/** The half of the handle's touch target that lies inside the panel. */
-const HANDLE_INSET = MIN_TARGET_SIZE / 2;
+/** Clears the grip. The rest of the handle's touch target lies over the panel's title. */
+const CONTENT_TOP = 22;
 const DRAG_THRESHOLD = 12;
 
 interface PanelFrameProps {
@@ -20,8 +20,8 @@ interface PanelFrameProps {
 export function PanelFrame({ onExpand, children }: PanelFrameProps) {
   const styles = useStyles();
   return (
-    <View style={styles.frame}>
-      <View style={styles.panel}>{children}</View>
+    <View style={styles.panel}>
+      {children}
       {onExpand && <PanelHandle onExpand={onExpand} />}
     </View>
   );
@@ -46,15 +46,9 @@ function PanelHandle({ onExpand }: { onExpand: () => void }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  frame: {
-    height: '49%',
-    marginTop: -HANDLE_INSET,
-    paddingTop: HANDLE_INSET,
-    pointerEvents: 'box-none',
-  },
   panel: {
-    flex: 1,
-    paddingTop: HANDLE_INSET,
+    height: '46%',
+    paddingTop: CONTENT_TOP,
     borderTopLeftRadius: RADII.extraLarge,
     borderTopRightRadius: RADII.extraLarge,
     backgroundColor: colors.surface,
@@ -62,10 +56,10 @@ const useStyles = createStylesHook((colors) => ({
   },
   handleArea: { position: 'absolute', top: 0, alignSelf: 'center' },
   handle: {
-    width: 160,
+    width: 140,
     height: MIN_TARGET_SIZE,
     alignItems: 'center',
-    paddingTop: HANDLE_INSET + 9,
+    paddingTop: 9,
   },
   grip: { width: 44, height: 4, borderRadius: RADII.pill, backgroundColor: colors.border },
 }));
