@@ -51,13 +51,15 @@ CREATE TABLE exhibition (
   published_at timestamptz,
   -- get_exhibition_search_text() of this row, so that one index serves title, artists and hall.
   search_text text NOT NULL,
+  -- get_artist_summaries() of this row. Joining the artists costs more than the rest of a read.
+  artists json NOT NULL DEFAULT '[]',
   created_at timestamptz NOT NULL DEFAULT clock_timestamp(),
   updated_at timestamptz(3) NOT NULL DEFAULT now(),
   CHECK (end_date >= start_date),
   CHECK (published_at IS NOT NULL OR NOT published)
 );
-CREATE INDEX exhibition_published_index ON exhibition (hall_id, end_date) WHERE published;
-CREATE INDEX exhibition_hall_index ON exhibition (hall_id, start_date);
+-- Most of a hall's exhibitions have ended, so end_date is the selective bound.
+CREATE INDEX exhibition_hall_index ON exhibition (hall_id, end_date);
 CREATE INDEX exhibition_search_index ON exhibition USING gin (search_text gin_trgm_ops);
 CREATE INDEX exhibition_created_index ON exhibition (created_at, id);
 
@@ -82,6 +84,47 @@ BEGIN
 END
 $$;
 
+CREATE FUNCTION get_artist_summaries(artist_ids uuid[]) RETURNS json
+LANGUAGE plpgsql STABLE AS $$
+BEGIN
+  RETURN (
+    SELECT coalesce(json_agg(json_build_object('id', id, 'name', name) ORDER BY position), '[]')
+    FROM unnest(artist_ids) WITH ORDINALITY AS credit (id, position) JOIN artist USING (id)
+  );
+END
+$$;
+
+-- The published exhibitions that have not ended, so that the cost of a visitor's search does not
+-- grow with the catalog's history. A trigger writes the rows, and an hourly job purges them.
+CREATE TABLE searchable_exhibition (
+  id uuid PRIMARY KEY REFERENCES exhibition ON DELETE CASCADE,
+  hall_id uuid NOT NULL,
+  end_date date NOT NULL,
+  search_text text NOT NULL
+);
+CREATE INDEX searchable_exhibition_search_index
+  ON searchable_exhibition USING gin (search_text gin_trgm_ops);
+
+-- No hall's local date is more than two days behind the database's.
+CREATE FUNCTION has_ended_everywhere(end_date date) RETURNS boolean
+LANGUAGE sql STABLE PARALLEL SAFE
+RETURN end_date < current_date - 2;
+
+CREATE FUNCTION update_searchable_exhibition() RETURNS trigger
+LANGUAGE plpgsql AS $$
+BEGIN
+  IF TG_OP = 'UPDATE' THEN
+    DELETE FROM searchable_exhibition WHERE id = NEW.id;
+  END IF;
+  IF NEW.published AND NOT has_ended_everywhere(NEW.end_date) THEN
+    INSERT INTO searchable_exhibition VALUES (NEW.id, NEW.hall_id, NEW.end_date, NEW.search_text);
+  END IF;
+  RETURN NULL;
+END
+$$;
+CREATE TRIGGER update_searchable_exhibition AFTER INSERT OR UPDATE ON exhibition
+  FOR EACH ROW EXECUTE FUNCTION update_searchable_exhibition();
+
 CREATE TABLE district (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   label text NOT NULL CHECK (label <> ''),
@@ -97,5 +140,6 @@ CREATE TABLE district (
 
 -- Down Migration
 
-DROP FUNCTION get_exhibition_search_text;
-DROP TABLE district, exhibition_artist, exhibition, artist, hall;
+DROP TABLE district, searchable_exhibition, exhibition_artist, exhibition, artist, hall;
+DROP FUNCTION update_searchable_exhibition, has_ended_everywhere;
+DROP FUNCTION get_artist_summaries, get_exhibition_search_text;

@@ -1,7 +1,10 @@
-import { beforeEach, expect, it } from 'vitest';
+import { addDays } from '@hallway/core';
+import { beforeEach, describe, expect, it } from 'vitest';
 
 import { ArtistsService } from '../src/artists/artists.service';
+import { ExhibitionEditingService } from '../src/exhibitions/exhibition-editing.service';
 import { HallsService } from '../src/halls/halls.service';
+import { JobRunner } from '../src/jobs/job-runner';
 import type { SearchResult } from '../src/search/dto/search.dto';
 import {
   createArtist,
@@ -9,7 +12,9 @@ import {
   createExhibitionAt,
   createHall,
   createWithdrawnExhibition,
+  FUTURE_DATES,
   getIds,
+  getLocalDate,
   PAST_DATES,
 } from './support/factories';
 import { acquireLock, waitUntilQueryIsBlocked } from './support/locks';
@@ -111,4 +116,49 @@ it.each([
 it('leaves out a hall without coordinates', async () => {
   const { name } = await createHall(api, { lat: null, lng: null });
   expect((await searchCatalog(name)).halls).toEqual([]);
+});
+
+// These zones are 25 hours apart, so at any hour one of them differs from the server's date.
+describe.each(['Pacific/Kiritimati', 'Pacific/Pago_Pago'])('in %s', (timeZone) => {
+  function createExhibitionEndingIn(dayCount: number) {
+    const endDate = addDays(getLocalDate(timeZone), dayCount);
+    return createExhibitionAt(api, { timeZone }, { startDate: PAST_DATES.startDate, endDate });
+  }
+
+  it('finds an exhibition on its last day', async () => {
+    const { id, title } = await createExhibitionEndingIn(0);
+    expect(await searchExhibitionIds(title)).toEqual([id]);
+  });
+
+  it('leaves out an exhibition that ended yesterday', async () => {
+    const { title } = await createExhibitionEndingIn(-1);
+    expect(await searchExhibitionIds(title)).toEqual([]);
+  });
+
+  it('does not purge an exhibition on its last day', async () => {
+    const { id, title } = await createExhibitionEndingIn(0);
+    await api.get(JobRunner).purgeExpiredRecords();
+    expect(await searchExhibitionIds(title)).toEqual([id]);
+  });
+});
+
+it('finds an ended exhibition after it is extended', async () => {
+  const { id, title } = await createExhibition(api, PAST_DATES);
+  await api.get(ExhibitionEditingService).updateExhibition(id, { endDate: FUTURE_DATES.endDate });
+  expect(await searchExhibitionIds(title)).toEqual([id]);
+});
+
+it('purges an exhibition from the search index after it ends', async () => {
+  await createExhibition(api);
+  await api.database.query('UPDATE searchable_exhibition SET end_date = $1', [PAST_DATES.endDate]);
+  await api.get(JobRunner).purgeExpiredRecords();
+  expect(await api.database.query('SELECT id FROM searchable_exhibition')).toEqual([]);
+});
+
+it('lists the artists of an exhibition by their new names, in the credited order', async () => {
+  const artists = [await createArtist(api), await createArtist(api, { name: 'Jun Park' })];
+  await createExhibition(api, { artistIds: getIds(artists) });
+  await api.get(ArtistsService).updateArtist(artists[0].id, { name: 'Mina Seo' });
+  const { exhibitions } = await searchCatalog('mina');
+  expect(exhibitions).toMatchObject([{ artists: [{ name: 'Mina Seo' }, { name: 'Jun Park' }] }]);
 });

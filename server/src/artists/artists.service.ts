@@ -44,7 +44,7 @@ export class ArtistsService {
       assertUnchanged(current, changes.expectedUpdatedAt);
       const artist = await this.repository.updateArtist(id, mergeFields(current, changes));
       if (artist.name !== current.name) {
-        await this.exhibitionEditing.refreshSearchText({ artistId: id });
+        await this.exhibitionEditing.refreshCopiedNames({ artistId: id });
       }
       return artist;
     });

@@ -1,6 +1,6 @@
 import {
-  type Bounds,
   type Coordinates,
+  type ExhibitionSchedule,
   getAvailability,
   getBoundsAround,
   getDistanceMeters,
@@ -8,10 +8,9 @@ import {
 } from '@hallway/core';
 import { Injectable } from '@nestjs/common';
 
-import type { Exhibition } from '../exhibitions/dto/exhibition.dto';
 import { type ExhibitionRow, toExhibition } from '../exhibitions/exhibition-row';
 import { alignWithBox, getBoundsCenter, splitAtAntimeridian } from './bounds';
-import { DiscoveryRepository, type ScheduleRow } from './discovery.repository';
+import { DiscoveryRepository } from './discovery.repository';
 import type {
   BoundsQuery,
   BoundsResult,
@@ -20,10 +19,6 @@ import type {
 } from './dto/discovery.dto';
 
 export const MAX_BOUNDS_RESULTS = 200;
-
-/** Leaves room for the exhibitions that are closed on a typical day. */
-const INITIAL_CANDIDATE_LIMIT = 300;
-const CANDIDATE_GROWTH_FACTOR = 4;
 
 export interface Circle {
   center: Coordinates;
@@ -41,32 +36,34 @@ export class DiscoveryService {
     const rows = await Promise.all(
       boxes.map((box) => this.repository.findExhibitionsInBox(box, date)),
     );
-    const items = sortByDistance(rows.flat(), center, date)
-      .filter(({ distanceMeters }) => distanceMeters <= NEARBY_RADIUS_METERS)
-      .filter(({ exhibition }) => exhibition.availability.status === 'open')
-      .map(({ exhibition, distanceMeters }) => ({
-        ...exhibition,
-        distanceMeters: Math.round(distanceMeters),
-      }));
+    const items = sortByDistance(rows.flat(), center)
+      .filter(
+        ({ row, distanceMeters }) => distanceMeters <= NEARBY_RADIUS_METERS && isOpen(row, date),
+      )
+      .map(({ row, distanceMeters }) =>
+        Object.assign(toExhibition(row, date), { distanceMeters: Math.round(distanceMeters) }),
+      );
     return { items };
   }
 
+  /** Reads until the open exhibitions exceed the cap, so closed ones never use it up. */
   async listInBounds({ bounds, date }: BoundsQuery): Promise<BoundsResult> {
     const center = getBoundsCenter(bounds);
-    const schedulesByBox = await Promise.all(
-      splitAtAntimeridian(bounds).map((box) => this.findOpenSchedules(box, center, date)),
+    const rowsByBox = await Promise.all(
+      splitAtAntimeridian(bounds).map((box) =>
+        this.repository.findNearestExhibitions(box, {
+          center: alignWithBox(center, box),
+          date,
+          minCount: MAX_BOUNDS_RESULTS + 1,
+          isIncluded: (row) => isOpen(row, date),
+        }),
+      ),
     );
-    const schedules = schedulesByBox.flat();
-    const nearestIds = schedules
-      .map((schedule) => ({ id: schedule.id, distanceMeters: getDistanceMeters(center, schedule) }))
-      .sort((first, second) => first.distanceMeters - second.distanceMeters)
+    const rows = rowsByBox.flat();
+    const items = sortByDistance(rows, center)
       .slice(0, MAX_BOUNDS_RESULTS)
-      .map(({ id }) => id);
-    const rows = await this.repository.findExhibitionsByIds(nearestIds);
-    return {
-      items: sortByDistance(rows, center, date).map(({ exhibition }) => exhibition),
-      isTruncated: schedules.length > MAX_BOUNDS_RESULTS,
-    };
+      .map(({ row }) => toExhibition(row, date));
+    return { items, isTruncated: rows.length > MAX_BOUNDS_RESULTS };
   }
 
   /** Returns the number of open exhibitions in each circle, in the same order. */
@@ -86,41 +83,20 @@ export class DiscoveryService {
     }
     return counts;
   }
-
-  /** Reads more candidates until the open ones exceed the cap, so closed ones never use it up. */
-  private async findOpenSchedules(
-    box: Bounds,
-    boundsCenter: Coordinates,
-    date?: string,
-  ): Promise<ScheduleRow[]> {
-    const center = alignWithBox(boundsCenter, box);
-    for (let limit = INITIAL_CANDIDATE_LIMIT; ; limit *= CANDIDATE_GROWTH_FACTOR) {
-      const candidates = await this.repository.findNearestSchedules(box, { center, limit, date });
-      const openSchedules = candidates.filter((schedule) => isOpen(schedule, date));
-      if (openSchedules.length > MAX_BOUNDS_RESULTS || candidates.length < limit) {
-        return openSchedules;
-      }
-    }
-  }
 }
 
-function isOpen(schedule: ScheduleRow, date?: string): boolean {
+function isOpen(schedule: ExhibitionSchedule & { localDate: string }, date?: string): boolean {
   return getAvailability(schedule, date ?? schedule.localDate).status === 'open';
 }
 
 function sortByDistance(
   rows: ExhibitionRow[],
   center: Coordinates,
-  date?: string,
-): { exhibition: Exhibition; distanceMeters: number }[] {
+): { row: ExhibitionRow; distanceMeters: number }[] {
   return rows
-    .map((row) => ({
-      exhibition: toExhibition(row, date),
-      distanceMeters: getDistanceMeters(center, row.hall),
-    }))
+    .map((row) => ({ row, distanceMeters: getDistanceMeters(center, row.hall) }))
     .sort(
       (first, second) =>
-        first.distanceMeters - second.distanceMeters ||
-        first.exhibition.id.localeCompare(second.exhibition.id),
+        first.distanceMeters - second.distanceMeters || first.row.id.localeCompare(second.row.id),
     );
 }

@@ -33,9 +33,10 @@ const STATUS_CONDITIONS: Record<EditorStatus, string> = {
 
 const WRITABLE_COLUMNS = `
   title, hall_id, start_date, end_date, hours_override, extra_closed_dates, poster_url, description,
-  admission_text, booking_url, is_reservation_required, published, search_text`;
+  admission_text, booking_url, is_reservation_required, published, search_text, artists`;
 const WRITABLE_VALUES = `
-  $1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, get_exhibition_search_text($1, $2, $13)`;
+  $1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12,
+  get_exhibition_search_text($1, $2, $13), get_artist_summaries($13)`;
 
 /** Completes a statement that starts with a `written` CTE. */
 const UPSERT_ARTISTS = `
@@ -59,8 +60,19 @@ export class ExhibitionEditingRepository {
     );
   }
 
-  /** Separate from the read: a statement that waited for a lock would see the old artists. */
+  /** Separate from the read, because a statement that waited for a lock would see old rows. */
   async lockExhibition(id: string): Promise<void> {
+    // A rename locks the hall or artist and then its exhibitions. The same order avoids a deadlock.
+    await this.database.query(
+      {
+        name: 'lock-exhibition-hall-and-artists',
+        text: `SELECT FROM ${EXHIBITION_TABLES}
+               JOIN exhibition_artist credit ON credit.exhibition_id = e.id
+               JOIN artist a ON a.id = credit.artist_id
+               WHERE e.id = $1 FOR SHARE OF h, a`,
+      },
+      [id],
+    );
     await this.database.query(
       { name: 'lock-exhibition', text: 'SELECT 1 FROM exhibition WHERE id = $1 FOR NO KEY UPDATE' },
       [id],
@@ -131,14 +143,26 @@ export class ExhibitionEditingRepository {
     );
   }
 
-  async refreshSearchText(owner: { hallId?: string; artistId?: string }): Promise<void> {
+  async refreshCopiedNames(owner: { hallId?: string; artistId?: string }): Promise<void> {
+    // Locked first, so that the update sees the names of a concurrent rename that it waited for.
+    const rows = await this.database.query<{ id: string }>(
+      `SELECT id FROM exhibition
+       WHERE hall_id = $1
+         OR id = ANY (ARRAY(SELECT exhibition_id FROM exhibition_artist WHERE artist_id = $2))
+       ORDER BY id FOR NO KEY UPDATE`,
+      [owner.hallId, owner.artistId],
+    );
     await this.database.query(
       `UPDATE exhibition e
-       SET search_text = get_exhibition_search_text(title, hall_id,
-         ARRAY(SELECT artist_id FROM exhibition_artist WHERE exhibition_id = e.id))
-       WHERE hall_id = $1
-         OR id = ANY (ARRAY(SELECT exhibition_id FROM exhibition_artist WHERE artist_id = $2))`,
-      [owner.hallId, owner.artistId],
+       SET (search_text, artists) = (
+         SELECT get_exhibition_search_text(e.title, e.hall_id, ids), get_artist_summaries(ids)
+         FROM (
+           SELECT array_agg(artist_id ORDER BY position) AS ids
+           FROM exhibition_artist WHERE exhibition_id = e.id
+         ) credits
+       )
+       WHERE id = ANY ($1)`,
+      [rows.map(({ id }) => id)],
     );
   }
 }

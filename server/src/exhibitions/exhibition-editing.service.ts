@@ -97,9 +97,9 @@ export class ExhibitionEditingService {
     return { followerCount: await this.notifications.countRecipients(targetIds, previous?.id) };
   }
 
-  /** An exhibition's search text holds its hall's and artists' names, so a rename calls this. */
-  refreshSearchText(owner: { hallId: string } | { artistId: string }): Promise<void> {
-    return this.repository.refreshSearchText(owner);
+  /** An exhibition holds copies of its hall's and artists' names, so a rename calls this. */
+  refreshCopiedNames(owner: { hallId: string } | { artistId: string }): Promise<void> {
+    return this.repository.refreshCopiedNames(owner);
   }
 
   private async assertValidExhibition(

@@ -21,23 +21,37 @@ export const EXHIBITION_COLUMNS = `
   e.booking_url AS "bookingUrl", e.is_reservation_required AS "isReservationRequired",
   e.published, to_iso_string(e.published_at) AS "publishedAt",
   to_iso_string(e.updated_at) AS "updatedAt", get_local_date(h.time_zone) AS "localDate",
-  (SELECT to_json(hall_fields) FROM (SELECT ${HALL_COLUMNS}) hall_fields) AS hall,
-  (SELECT coalesce(json_agg(json_build_object('id', a.id, 'name', a.name) ORDER BY ea.position), '[]')
-   FROM exhibition_artist ea JOIN artist a ON a.id = ea.artist_id
-   WHERE ea.exhibition_id = e.id) AS artists`;
+  e.artists, (SELECT to_json(hall_fields) FROM (SELECT ${HALL_COLUMNS}) hall_fields) AS hall`;
 
 export const EXHIBITION_TABLES = 'exhibition e JOIN hall h ON h.id = e.hall_id';
 
 /** A condition on `exhibition e` and `hall h`. */
 export const IS_CURRENT_OR_UPCOMING = 'e.published AND e.end_date >= get_local_date(h.time_zone)';
 
+/** Names each field, so `row` may have further columns. */
 export function toExhibition<HallType extends Hall>(
-  { localDate, ...row }: ExhibitionRow<HallType>,
+  row: ExhibitionRow<HallType>,
   date?: string,
 ): Omit<Exhibition, 'hall'> & { hall: HallType } {
   return {
-    ...row,
+    id: row.id,
+    title: row.title,
+    hallId: row.hallId,
+    startDate: row.startDate,
+    endDate: row.endDate,
+    hoursOverride: row.hoursOverride,
+    extraClosedDates: row.extraClosedDates,
+    posterUrl: row.posterUrl,
+    description: row.description,
+    admissionText: row.admissionText,
+    bookingUrl: row.bookingUrl,
+    isReservationRequired: row.isReservationRequired,
+    published: row.published,
+    publishedAt: row.publishedAt,
+    updatedAt: row.updatedAt,
+    hall: row.hall,
+    artists: row.artists,
     artistIds: row.artists.map((artist) => artist.id),
-    availability: getAvailability(row, date ?? localDate),
+    availability: getAvailability(row, date ?? row.localDate),
   };
 }

@@ -29,15 +29,6 @@ export class ExhibitionsService {
     return ids.map((id) => toExhibition(requireFound(rowsById.get(id), 'Exhibition'), date));
   }
 
-  async attachExhibitions<Item extends { exhibitionId: string }>(
-    items: Item[],
-    date?: string,
-  ): Promise<(Item & { exhibition: Exhibition })[]> {
-    const ids = items.map((item) => item.exhibitionId);
-    const exhibitions = await this.getExhibitions(ids, { date });
-    return items.map((item, index) => ({ ...item, exhibition: exhibitions[index] }));
-  }
-
   async listByHall(hallId: string, date?: string): Promise<Exhibition[]> {
     const rows = await this.repository.findByHall(hallId);
     return rows.map((row) => toExhibition(row, date));

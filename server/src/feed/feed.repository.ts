@@ -1,15 +1,24 @@
 import { Injectable } from '@nestjs/common';
 
 import { Database } from '../database/database';
-import { EXHIBITION_TABLES, IS_CURRENT_OR_UPCOMING } from '../exhibitions/exhibition-row';
+import {
+  EXHIBITION_COLUMNS,
+  EXHIBITION_TABLES,
+  type ExhibitionRow,
+  IS_CURRENT_OR_UPCOMING,
+} from '../exhibitions/exhibition-row';
 import type { FeedItem } from './dto/feed.dto';
 
-type FeedItemRow = Omit<FeedItem, 'exhibition'>;
+export interface FeedItemRow extends ExhibitionRow, Pick<FeedItem, 'reason' | 'targetId' | 'read'> {
+  /** When the item entered the feed, which can be after the exhibition's first publication. */
+  itemPublishedAt: string;
+}
 
 const MAX_FEED_LENGTH = 200;
-const FEED_ITEM_COLUMNS = `
-  i.exhibition_id AS "exhibitionId", i.reason, i.target_id AS "targetId",
-  i.published_at AS "publishedAt", i.is_read AS read`;
+const SELECT_FEED_ITEMS = `
+  SELECT ${EXHIBITION_COLUMNS}, i.reason, i.target_id AS "targetId", i.is_read AS read,
+    to_iso_string(i.published_at) AS "itemPublishedAt"
+  FROM ${EXHIBITION_TABLES} JOIN feed_item i ON i.exhibition_id = e.id`;
 
 @Injectable()
 export class FeedRepository {
@@ -19,10 +28,7 @@ export class FeedRepository {
     return this.database.query(
       {
         name: 'find-visible-feed-items',
-        text: `SELECT ${FEED_ITEM_COLUMNS}
-               FROM ${EXHIBITION_TABLES}
-               JOIN feed_item i ON i.exhibition_id = e.id
-               WHERE i.user_id = $1 AND ${IS_CURRENT_OR_UPCOMING}
+        text: `${SELECT_FEED_ITEMS} WHERE i.user_id = $1 AND ${IS_CURRENT_OR_UPCOMING}
                ORDER BY i.published_at DESC, i.exhibition_id LIMIT ${MAX_FEED_LENGTH}`,
       },
       [userId],
@@ -31,7 +37,7 @@ export class FeedRepository {
 
   findAllItems(userId: string): Promise<FeedItemRow[]> {
     return this.database.query(
-      `SELECT ${FEED_ITEM_COLUMNS} FROM feed_item i WHERE user_id = $1 ORDER BY published_at DESC`,
+      `${SELECT_FEED_ITEMS} WHERE i.user_id = $1 ORDER BY i.published_at DESC`,
       [userId],
     );
   }

@@ -1,27 +1,36 @@
 import { Injectable } from '@nestjs/common';
 
-import { ExhibitionsService } from '../exhibitions/exhibitions.service';
+import { toExhibition } from '../exhibitions/exhibition-row';
 import type { FeedItem, FeedItemList } from './dto/feed.dto';
-import { FeedRepository } from './feed.repository';
+import { type FeedItemRow, FeedRepository } from './feed.repository';
 
 @Injectable()
 export class FeedService {
-  constructor(
-    private readonly repository: FeedRepository,
-    private readonly exhibitions: ExhibitionsService,
-  ) {}
+  constructor(private readonly repository: FeedRepository) {}
 
   async listFeed(userId: string): Promise<FeedItemList> {
     const rows = await this.repository.findVisibleItems(userId);
-    return { items: await this.exhibitions.attachExhibitions(rows) };
+    return { items: rows.map(toFeedItem) };
   }
 
   /** Includes the items that have left the feed. */
   async listAllItems(userId: string): Promise<FeedItem[]> {
-    return this.exhibitions.attachExhibitions(await this.repository.findAllItems(userId));
+    const rows = await this.repository.findAllItems(userId);
+    return rows.map(toFeedItem);
   }
 
   markItemRead(userId: string, exhibitionId: string): Promise<void> {
     return this.repository.markRead(userId, exhibitionId);
   }
+}
+
+function toFeedItem(row: FeedItemRow): FeedItem {
+  return {
+    exhibitionId: row.id,
+    reason: row.reason,
+    targetId: row.targetId,
+    publishedAt: row.itemPublishedAt,
+    read: row.read,
+    exhibition: toExhibition(row),
+  };
 }

@@ -75,7 +75,7 @@ export class HallsService {
 
       const hall = await this.repository.updateHall(id, fields);
       if (hall.name !== current.name) {
-        await this.exhibitionEditing.refreshSearchText({ hallId: id });
+        await this.exhibitionEditing.refreshCopiedNames({ hallId: id });
       }
       return hall;
     });

@@ -17,6 +17,7 @@ import { CONFIG, type Config } from '../config/config';
 import { createPool } from '../database/pool';
 import { LOGGER } from '../http/logger';
 import { PushService } from '../push/push.service';
+import { SearchService } from '../search/search.service';
 import {
   DELIVER_PUSHES_TASK,
   PURGE_EXPIRED_TASK,
@@ -49,6 +50,7 @@ export class JobRunner implements OnApplicationBootstrap, BeforeApplicationShutd
     private readonly push: PushService,
     private readonly sessions: SessionsService,
     private readonly codes: SignInCodesService,
+    private readonly search: SearchService,
   ) {
     // One connection listens for new jobs.
     this.pool = createPool(
@@ -73,6 +75,7 @@ export class JobRunner implements OnApplicationBootstrap, BeforeApplicationShutd
   private async purgeExpiredRecords(): Promise<void> {
     await this.sessions.purgeExpiredSessions();
     await this.codes.purgeExpiredCodes();
+    await this.search.purgeEndedExhibitions();
   }
 
   /**

@@ -1,18 +1,27 @@
 import { Injectable } from '@nestjs/common';
 
 import { Database } from '../database/database';
+import {
+  EXHIBITION_COLUMNS,
+  EXHIBITION_TABLES,
+  type ExhibitionRow,
+} from '../exhibitions/exhibition-row';
 import type { SavedExhibition } from './dto/saved.dto';
+
+type SavedRow = ExhibitionRow & Pick<SavedExhibition, 'savedAt' | 'visitedAt'>;
 
 @Injectable()
 export class SavedRepository {
   constructor(private readonly database: Database) {}
 
-  findSaved(userId: string): Promise<Omit<SavedExhibition, 'exhibition'>[]> {
+  findSaved(userId: string): Promise<SavedRow[]> {
     return this.database.query(
       {
         name: 'find-saved',
-        text: `SELECT exhibition_id AS "exhibitionId", saved_at AS "savedAt", visited_at AS "visitedAt"
-               FROM saved_exhibition WHERE user_id = $1 ORDER BY saved_at DESC, exhibition_id`,
+        text: `SELECT ${EXHIBITION_COLUMNS},
+                 to_iso_string(s.saved_at) AS "savedAt", to_iso_string(s.visited_at) AS "visitedAt"
+               FROM ${EXHIBITION_TABLES} JOIN saved_exhibition s ON s.exhibition_id = e.id
+               WHERE s.user_id = $1 ORDER BY s.saved_at DESC, s.exhibition_id`,
       },
       [userId],
     );

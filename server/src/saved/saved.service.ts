@@ -2,6 +2,7 @@ import { MAX_SAVED_PER_USER } from '@hallway/core';
 import { Injectable } from '@nestjs/common';
 
 import { assertWithinLimit } from '../common/assertions';
+import { toExhibition } from '../exhibitions/exhibition-row';
 import { ExhibitionsService } from '../exhibitions/exhibitions.service';
 import { UsersService } from '../users/users.service';
 import type { SavedExhibitionList } from './dto/saved.dto';
@@ -17,7 +18,13 @@ export class SavedService {
 
   async listSaved(userId: string, date?: string): Promise<SavedExhibitionList> {
     const rows = await this.repository.findSaved(userId);
-    return { items: await this.exhibitions.attachExhibitions(rows, date) };
+    const items = rows.map((row) => ({
+      exhibitionId: row.id,
+      savedAt: row.savedAt,
+      visitedAt: row.visitedAt,
+      exhibition: toExhibition(row, date),
+    }));
+    return { items };
   }
 
   saveExhibition(userId: string, exhibitionId: string): Promise<void> {

@@ -4,11 +4,6 @@ import { ARTIST_COLUMNS } from '../artists/artists.repository';
 import type { Artist } from '../artists/dto/artist.dto';
 import { Database } from '../database/database';
 import { createSearchCondition } from '../database/search-condition';
-import {
-  EXHIBITION_COLUMNS,
-  type ExhibitionRow,
-  IS_CURRENT_OR_UPCOMING,
-} from '../exhibitions/exhibition-row';
 import type { PlacedHall } from '../halls/dto/hall.dto';
 import { HALL_COLUMNS } from '../halls/hall-columns';
 
@@ -27,21 +22,23 @@ function getRankingSql(alias: string): string {
 export class SearchRepository {
   constructor(private readonly database: Database) {}
 
-  findExhibitions(query: string): Promise<ExhibitionRow[]> {
+  /** Only an exhibition that ends within two days of today needs its hall's local date. */
+  async findExhibitionIds(query: string): Promise<string[]> {
     const search = createSearchCondition('search_text', query);
-    // No hall's local date is more than two days behind the database's.
-    return this.database.query(
-      `SELECT ${EXHIBITION_COLUMNS}
+    const rows = await this.database.query<{ id: string }>(
+      `SELECT id
        FROM (
-         SELECT * FROM exhibition
-         WHERE ${search.sql} AND published AND end_date >= current_date - 2
+         SELECT id, search_text FROM searchable_exhibition
+         WHERE ${search.sql} AND (
+           end_date >= current_date + 2
+           OR end_date >= (SELECT get_local_date(time_zone) FROM hall WHERE id = hall_id)
+         )
          LIMIT ${MAX_CANDIDATE_COUNT}
        ) e
-       JOIN hall h ON h.id = e.hall_id
-       WHERE ${IS_CURRENT_OR_UPCOMING}
        ORDER BY ${getRankingSql('e')} LIMIT ${MAX_RESULT_COUNT}`,
       search.terms,
     );
+    return rows.map(({ id }) => id);
   }
 
   findArtists(query: string): Promise<Artist[]> {
@@ -63,6 +60,12 @@ export class SearchRepository {
        ) h
        ORDER BY ${getRankingSql('h')} LIMIT ${MAX_RESULT_COUNT}`,
       search.terms,
+    );
+  }
+
+  async deleteEndedExhibitions(): Promise<void> {
+    await this.database.query(
+      'DELETE FROM searchable_exhibition WHERE has_ended_everywhere(end_date)',
     );
   }
 }
