@@ -3,15 +3,15 @@ import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
   initialWindowMetrics,
-  SafeAreaProvider,
   type Metrics,
+  SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
 import { ToastHost } from './components/ToastHost';
 import { NowProvider } from './hooks/useNow';
 import { AppNavigation } from './navigation/AppNavigation';
-import { ServicesContext, useServices, type Services } from './services/services';
+import { type Services,ServicesContext, useServices } from './services/services';
 import { useAppSelector } from './store/hooks';
 import { selectThemePreference } from './store/preferences/preferencesSlice';
 import { selectIsHydrated } from './store/session/sessionSlice';

@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
+import { ScrollView, type ScrollViewProps,StyleSheet } from 'react-native';
 
 import { SCREEN_MARGIN } from '../theme/metrics';
 

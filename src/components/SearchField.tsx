@@ -1,4 +1,4 @@
-import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
 
 import { RADII, SHADOWS } from '../theme/metrics';
 import { createStylesHook, useTheme } from '../theme/theme';

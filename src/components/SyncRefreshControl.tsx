@@ -16,7 +16,7 @@ export function SyncRefreshControl({
 
   const refreshData = async () => {
     setIsRefreshing(true);
-    void onRefresh?.();
+    onRefresh?.();
     await dispatch(syncUserData());
     setIsRefreshing(false);
   };

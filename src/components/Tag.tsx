@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { TONE_COLORS, type Tone } from '../theme/colors';
+import { type Tone,TONE_COLORS } from '../theme/colors';
 import { RADII } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
 import { Text } from './Text';

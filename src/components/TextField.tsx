@@ -1,5 +1,5 @@
-import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { type ReactNode, type Ref,useState } from 'react';
+import { TextInput, type TextInputProps,View } from 'react-native';
 
 import { RADII } from '../theme/metrics';
 import { createStylesHook, useTheme } from '../theme/theme';

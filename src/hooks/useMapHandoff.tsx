@@ -3,13 +3,13 @@ import { useState } from 'react';
 import { MapAppSheet } from '../components/MapAppSheet';
 import {
   buildDirectionsUrl,
+  type Directions,
   getMapAppLabel,
   isInSouthKorea,
-  type Directions,
   type MapApp,
 } from '../lib/mapApps';
 import { showToast } from '../lib/toast';
-import { useServices, type LinkService } from '../services/services';
+import { type LinkService,useServices } from '../services/services';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import {
   preferredMapAppChanged,

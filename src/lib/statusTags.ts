@@ -1,10 +1,10 @@
 import {
+  type ExhibitionSchedule,
   getAvailability,
   getDayDifference,
+  type Hours,
   parseTime,
   STATUS_LABELS,
-  type ExhibitionSchedule,
-  type Hours,
 } from '@hallway/core';
 
 import type { Tone } from '../theme/colors';

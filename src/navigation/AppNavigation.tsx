@@ -1,8 +1,8 @@
 import {
   DefaultTheme,
   NavigationContainer,
-  useNavigationContainerRef,
   type Theme,
+  useNavigationContainerRef,
 } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 

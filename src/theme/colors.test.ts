@@ -1,4 +1,4 @@
-import { COLORS, TONE_COLORS, type ColorName } from './colors';
+import { type ColorName,COLORS, TONE_COLORS } from './colors';
 
 const GROUNDS: ColorName[] = ['background', 'surface', 'surfaceVariant'];
 const TEXT_COLORS: ColorName[] = ['text', 'textSecondary', 'textMuted', 'primary', 'error'];

@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { COLORS, MAP_PALETTES, type Colors, type ColorScheme, type MapPalette } from './colors';
+import { COLORS, type Colors, type ColorScheme, MAP_PALETTES, type MapPalette } from './colors';
 
 export interface Theme {
   colorScheme: ColorScheme;

@@ -7,7 +7,7 @@ import { MapPin, PositionDot } from '../../components/map/MapPin';
 import { formatCount } from '../../lib/format';
 import type { MapCamera, MapMarker, MapPadding, MapViewport } from '../../services/map';
 import { useTheme } from '../../theme/theme';
-import { createCircleOverlay } from './mapGeometry';
+import { createCircleOverlay } from '../../lib/circleOverlay';
 import { createPinIndex, getPins, MAX_ZOOM, type Pin } from './pins';
 import { useAreaCamera } from './useAreaCamera';
 import type { MapActions } from './useMapState';
