@@ -17,6 +17,7 @@ describe('readTable', () => {
     ['UTF-8', CLEAN_CSV],
     ['UTF-8 with a BOM', encode(CLEAN_CSV, 'utf-8', { addBOM: true })],
     ['UTF-16', encode(CLEAN_CSV, 'utf-16le', { addBOM: true })],
+    ['big-endian UTF-16', encode(CLEAN_CSV, 'utf-16be', { addBOM: true })],
     ['CP949', encode(CLEAN_CSV, 'cp949')],
     ['decomposed Hangul', CLEAN_CSV.normalize('NFD')],
     ['semicolons', CLEAN_CSV.replaceAll(',', ';')],
@@ -32,6 +33,23 @@ describe('readTable', () => {
     expect(rows.map((row) => [row.getText('name'), row.getText('start_date')])).toEqual([
       [NAME, '2027-01-16'],
     ]);
+  });
+
+  it.each([
+    ['cp949', '이불'],
+    ['cp932', '森美術館'],
+    ['cp1252', 'St John’s'],
+    ['cp1252', 'Kunstraum Süd'],
+  ])('reads a one-row %s file that holds %s', async (encoding, name) => {
+    const { rows } = await readContent(encode(`name,start_date\n${name},2027-01-16`, encoding));
+
+    expect(rows[0]!.getText('name')).toBe(name);
+  });
+
+  it('reads a UTF-8 character that follows 300 kB of ASCII', async () => {
+    const { rows } = await readContent(`name,start_date\n${'a'.repeat(300_000)},x\nSüd,y`);
+
+    expect(rows[1]!.getText('name')).toBe('Süd');
   });
 
   it('numbers rows as a spreadsheet does', async () => {
@@ -52,10 +70,22 @@ describe('readTable', () => {
     expect(rows[0]!.errors).toMatchObject([{ rowNumber: 2, column: '3', value: '2027-01-16' }]);
   });
 
-  it('reports a cell that the encoding cannot decode', async () => {
-    const { rows } = await readContent(encode(CLEAN_CSV, 'cp949'), 'utf-8');
+  it.each(['utf-8', 'cp1252'])('reports a CP949 cell that was decoded as %s', async (encoding) => {
+    const { rows } = await readContent(encode('name,start_date\n종로,x', 'cp949'), encoding);
 
-    expect(rows[0]!.errors[0]!.cause).toContain('Undecodable characters');
+    expect(rows[0]!.errors[0]!.cause).toContain('Garbled characters');
+  });
+
+  it('reports a formula error that a spreadsheet exported', async () => {
+    const { rows } = await readContent('name,start_date\n#REF!,x');
+
+    expect(rows[0]!.errors[0]!.cause).toContain('Formula error');
+  });
+
+  it('does not take a title that repeats a column name for the header', async () => {
+    const { rows } = await readContent('Name,Name,Name\nname,start_date\nAnnex,x');
+
+    expect(rows.map((row) => row.getText('name'))).toEqual(['Annex']);
   });
 
   it.each([

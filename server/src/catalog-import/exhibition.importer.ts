@@ -11,8 +11,9 @@ import {
   type StoredHall,
 } from './catalog-import.repository';
 import { parseBoolean } from './cells/parse-boolean';
+import { hasChanges } from './has-changes';
 import type { ImportContext, ImportRow, RecordImporter } from './record-importer';
-import { createKey, hasChanges, RecordIndex } from './record-index';
+import { createKey, RecordIndex } from './record-index';
 import { RowMatcher } from './row-matcher';
 import type { TableRow } from './table/table-row';
 

@@ -5,8 +5,8 @@ import { CreateHall } from '../halls/dto/hall-input.dto';
 import { HallsService } from '../halls/halls.service';
 import { CatalogImportRepository, type StoredHall } from './catalog-import.repository';
 import { parseCoordinate } from './cells/parse-coordinate';
+import { hasChanges } from './has-changes';
 import type { ImportContext, ImportRow, RecordImporter } from './record-importer';
-import { hasChanges } from './record-index';
 import { RowMatcher } from './row-matcher';
 import type { TableRow } from './table/table-row';
 

@@ -32,7 +32,7 @@ function normalizeLabel(label: string): string {
   return COLUMN_BY_ALIAS.get(letters) ?? letters;
 }
 
-/** The header is the first of the leading rows that names the most known columns. */
+/** The header is the first of the leading rows that names the most distinct known columns. */
 export function findHeader(rows: string[][], { required, optional }: TableColumns): Header {
   const columnByLabel = new Map(
     [...required, ...optional].map((column) => [normalizeLabel(column), column]),
@@ -40,10 +40,22 @@ export function findHeader(rows: string[][], { required, optional }: TableColumn
   let header: Header = { rowIndex: 0, columns: [], knownColumnCount: 0 };
   rows.slice(0, MAX_HEADER_ROW_NUMBER).forEach((labels, rowIndex) => {
     const columns = labels.map((label) => columnByLabel.get(normalizeLabel(label)));
-    const knownColumnCount = columns.filter(Boolean).length;
+    const knownColumnCount = new Set(columns.filter(Boolean)).size;
     if (knownColumnCount > header.knownColumnCount) {
       header = { rowIndex, columns, knownColumnCount };
     }
   });
   return header;
+}
+
+/** Returns the first candidate whose rows have the most complete header. */
+export function selectByHeader<Candidate>(
+  candidates: Candidate[],
+  getRows: (candidate: Candidate) => string[][],
+  columns: TableColumns,
+): Candidate | undefined {
+  const columnCounts = candidates.map(
+    (candidate) => findHeader(getRows(candidate), columns).knownColumnCount,
+  );
+  return candidates[columnCounts.indexOf(Math.max(...columnCounts))];
 }

@@ -2,13 +2,12 @@ import { InvalidFileError } from '../import-errors';
 import { findHeader, type Header, type TableColumns } from './find-header';
 import { readSheet } from './read-sheet';
 import { TableRow } from './table-row';
+import { validateCell } from './validate-cell';
 
 export interface Table {
   rows: TableRow[];
   ignoredLabels: string[];
 }
-
-const REPLACEMENT_CHARACTER = '\uFFFD';
 
 function normalizeCell(text: string): string {
   return text
@@ -21,7 +20,9 @@ function normalizeCell(text: string): string {
 
 function assertValidHeader({ columns, rowIndex, knownColumnCount }: Header, table: TableColumns) {
   if (knownColumnCount === 0) {
-    throw new InvalidFileError(`No header row found. Expected: ${table.required.join(', ')}.`);
+    throw new InvalidFileError(
+      `No header row found. Expected a CSV UTF-8 or xlsx file with the columns: ${table.required.join(', ')}.`,
+    );
   }
   const location = `The header in row ${rowIndex + 1}`;
   const missingColumns = table.required.filter((column) => !columns.includes(column));
@@ -42,9 +43,8 @@ function createRow(rowNumber: number, cells: string[], header: Header): TableRow
   const row = new TableRow(rowNumber, textByColumn);
 
   for (const [column, text] of textByColumn) {
-    if (text.includes(REPLACEMENT_CHARACTER)) {
-      row.addError(column, 'Undecodable characters. Save the file as UTF-8, or pass --encoding.');
-    }
+    const cause = validateCell(text);
+    if (cause) row.addError(column, cause);
   }
   const extraIndex = cells.findIndex((text, index) => text && index >= header.columns.length);
   if (extraIndex !== -1) {
