@@ -6,8 +6,9 @@ import { runCommand } from './run-command';
 
 runCommand(async () => {
   const [file, ...extraArguments] = process.argv.slice(2);
-  if (!file || extraArguments.length > 0)
+  if (!file || extraArguments.length > 0) {
     throw new Error('Usage: npm run gazetteer:import -- FILE');
+  }
 
   await runWithModule(GazetteerModule, async (context) => {
     const { importedCount, skippedCount } = await context
@@ -16,7 +17,7 @@ runCommand(async () => {
         console.error(`Processed ${rowCount} rows`),
       );
     console.log(
-      `addresses: ${importedCount} imported, ${skippedCount} skipped (no street or house number)`,
+      `addresses: ${importedCount} imported, ${skippedCount} skipped (no street, house number or coordinates)`,
     );
   });
 });

@@ -7,7 +7,7 @@ import { parse } from 'csv-parse/sync';
 import { SERVER_DIRECTORY } from '../../config/server-directory';
 
 /** Increment after a change to getNameKey or createBundledEntries, so that databases reload. */
-const ENTRY_FORMAT_VERSION = 1;
+const ENTRY_FORMAT_VERSION = 2;
 
 const DATA_DIRECTORY = join(SERVER_DIRECTORY, 'data', 'gazetteer');
 const PATHS = {

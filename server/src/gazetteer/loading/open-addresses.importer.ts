@@ -1,18 +1,17 @@
 import { createReadStream } from 'node:fs';
-import { pipeline } from 'node:stream/promises';
+import { pipeline } from 'node:stream';
 
 import { Injectable } from '@nestjs/common';
-import { isLatitude, isLongitude } from 'class-validator';
 import { parse } from 'csv-parse';
 
 import { Database } from '../../database/database';
 import { GazetteerRepository } from '../gazetteer.repository';
 import type { ImportedAddress } from '../gazetteer.types';
-import { getNameKey } from '../matching/address-tokens';
+import { getNameKey, joinTokens, tokenizeAddress } from '../matching/address-tokens';
 
 export interface AddressImportSummary {
   importedCount: number;
-  /** Rows without a street or house number, which OpenAddresses files routinely contain. */
+  /** Rows without a street, house number or coordinates, which OpenAddresses files routinely contain. */
   skippedCount: number;
 }
 
@@ -35,20 +34,44 @@ function parseHeader(labels: string[]): string[] {
   return columns;
 }
 
+/** Ends before a second number, so that "12 1/2" and "12.0" are 12 rather than 1212 and 120. */
+function getHouseNumberKey(text: string): string {
+  const tokens = tokenizeAddress(text);
+  const secondNumber = tokens.filter((token) => token.isNumber).at(1);
+  return joinTokens(secondNumber ? tokens.slice(0, tokens.indexOf(secondNumber)) : tokens);
+}
+
 function parseAddress({ record, info }: CsvRow): ImportedAddress | null {
   const { LON = '', LAT = '', NUMBER = '', STREET = '', CITY, DISTRICT, REGION, POSTCODE } = record;
   const streetKey = getNameKey(STREET);
-  const houseNumber = getNameKey(NUMBER);
-  if (!streetKey || !houseNumber) return null;
+  const houseNumber = getHouseNumberKey(NUMBER);
+  if (!streetKey || !houseNumber || !LAT || !LON) return null;
 
-  if (!isLatitude(LAT) || !isLongitude(LON)) {
+  const lat = Number(LAT);
+  const lng = Number(LON);
+  const isInRange = Math.abs(lat) <= 90 && Math.abs(lng) <= 180;
+  if (!isInRange) {
     throw new Error(`Line ${info.lines}: expected decimal degrees; LAT is "${LAT}", LON "${LON}".`);
   }
   const label = [`${NUMBER} ${STREET}`, CITY, DISTRICT, REGION, POSTCODE]
     .filter(Boolean)
     .join(', ');
   if (label.includes('\uFFFD')) throw new Error(`Line ${info.lines}: "${label}" is not UTF-8.`);
-  return { streetKey, houseNumber, label, lat: Number(LAT), lng: Number(LON) };
+  return { streetKey, houseNumber, label, lat, lng };
+}
+
+function readRows(path: string): AsyncIterable<CsvRow> {
+  const parser = parse({
+    columns: parseHeader,
+    record_delimiter: ['\r\n', '\n', '\r'],
+    bom: true,
+    trim: true,
+    skip_empty_lines: true,
+    info: true,
+  });
+  // Iteration throws the streams' errors. As a pipeline stage, storeRows would have its own error
+  // replaced by an AbortError.
+  return pipeline(createReadStream(path), parser, () => undefined);
 }
 
 @Injectable()
@@ -60,13 +83,7 @@ export class OpenAddressesImporter {
 
   /** Streams the file in one transaction. An address that is already stored is updated. */
   importFile(path: string, onProgress?: (rowCount: number) => void): Promise<AddressImportSummary> {
-    return this.database.runInTransaction(() =>
-      pipeline(
-        createReadStream(path),
-        parse({ columns: parseHeader, bom: true, trim: true, skip_empty_lines: true, info: true }),
-        (rows: AsyncIterable<CsvRow>) => this.storeRows(rows, onProgress),
-      ),
-    );
+    return this.database.runInTransaction(() => this.storeRows(readRows(path), onProgress));
   }
 
   private async storeRows(
@@ -88,6 +105,8 @@ export class OpenAddressesImporter {
         onProgress?.(summary.importedCount);
       }
     }
+    if (summary.importedCount + summary.skippedCount === 0)
+      throw new Error('The file has no rows.');
     await this.repository.upsertAddresses(batch);
     return summary;
   }

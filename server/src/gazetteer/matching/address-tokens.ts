@@ -73,8 +73,16 @@ function attachNumbers(text: string): string {
     .replace(/\b([ew]|east|west)\.? (\d+) (?=st\b|street\b)/, '$1 $2th ');
 }
 
+/** Removes what follows a city without being an area, and names the country of a UK postcode. */
+function normalizeSuffixes(text: string): string {
+  return text
+    .replace(/\b(\d+(st|nd|rd|th)|ground|first|second) floor\b|\b(floor|suite|unit) \d\w*/g, '')
+    .replace(/(?<=\bparis) (\d+ ?(er|eme|e)|[ivx]+e?)( arrondissement)?\b|\bcedex\b/g, '')
+    .replace(/\b[a-z]{1,2}\d[a-z\d]? ?\d[a-z]{2}\b(?! st)/, ', uk,');
+}
+
 export function tokenizeAddress(address: string): Token[] {
-  const segments = attachNumbers(foldText(address)).split(/[,;()、\n]/);
+  const segments = attachNumbers(normalizeSuffixes(foldText(address))).split(/[,;()、\n]/);
   return segments.flatMap((segment, segmentIndex) =>
     Array.from(segment.matchAll(TOKEN_PATTERN), ({ 0: text, groups }) => ({
       text: groups?.ordinal ?? ABBREVIATION_BY_WORD.get(text) ?? text,

@@ -1,3 +1,5 @@
+import { getDistanceMeters } from '@hallway/core';
+
 import { GENERIC_WORDS, isCjkText, type Token } from './address-tokens';
 import { areInSameCity, containsEntry } from './area-path';
 import {
@@ -15,6 +17,8 @@ interface Candidate {
   relatedMatches: NameMatch[];
 }
 
+const MAX_CITY_RADIUS_METERS = 50_000;
+
 function createCandidate(match: LocatedMatch, tokens: Token[], matches: NameMatch[]): Candidate {
   const relatedMatches = matches.filter(
     (other) =>
@@ -24,7 +28,7 @@ function createCandidate(match: LocatedMatch, tokens: Token[], matches: NameMatc
   return { match, tokens, relatedMatches };
 }
 
-function getUnexplainedTokens({ tokens, relatedMatches }: Candidate, start: number, end?: number) {
+function getUnmatchedTokens({ tokens, relatedMatches }: Candidate, start: number, end?: number) {
   return tokens
     .slice(start, end)
     .filter(
@@ -51,33 +55,48 @@ function startsWesternName({ match, tokens, relatedMatches }: Candidate): boolea
 }
 
 /** Korean and Japanese order: only its own areas precede the name. */
-function leadsAddress(candidate: Candidate): boolean {
+function startsAddress(candidate: Candidate): boolean {
   const { match, relatedMatches } = candidate;
   const usesLeadingOrder =
     isCjkText(match.key) ||
     (match.entry.kind === 'district' &&
       relatedMatches.some((other) => other.endIndex === match.startIndex));
-  return usesLeadingOrder && getUnexplainedTokens(candidate, 0, match.startIndex).length === 0;
+  return usesLeadingOrder && getUnmatchedTokens(candidate, 0, match.startIndex).length === 0;
 }
 
 /** Western order: only its own areas and a postcode follow the name. */
 function endsAddress(candidate: Candidate): boolean {
   return (
     startsWesternName(candidate) &&
-    getUnexplainedTokens(candidate, candidate.match.endIndex).length === 0
+    getUnmatchedTokens(candidate, candidate.match.endIndex).length === 0
   );
 }
 
-/** With the country named, an unknown county or province code may follow the name. */
+/** With the country named, an unknown county or province code may follow a city. */
 function precedesItsCountry(candidate: Candidate): boolean {
   const { match, tokens, relatedMatches } = candidate;
   const isCountyOrCode = (token: Token) =>
     token.segmentIndex !== tokens[match.startIndex]?.segmentIndex ||
     (token.text.length === 2 && !GENERIC_WORDS.has(token.text));
+  const unmatchedTokens = getUnmatchedTokens(candidate, match.endIndex);
   return (
-    startsWesternName(candidate) &&
+    match.entry.kind === 'city' &&
     relatedMatches.some((other) => other.entry.kind === 'country') &&
-    getUnexplainedTokens(candidate, match.endIndex).every(isCountyOrCode)
+    (startsWesternName(candidate)
+      ? unmatchedTokens.every(isCountyOrCode)
+      : match.entry.isMajor && unmatchedTokens.length === 0)
+  );
+}
+
+/** After a street and a postcode, an unknown district may follow a city: 13347 Berlin-Wedding. */
+function followsPostcode({ match, tokens }: Candidate): boolean {
+  const previousIndex = match.startIndex - 1;
+  return (
+    match.entry.kind === 'city' &&
+    match.entry.isMajor &&
+    /^\d{5}$/.test(tokens[previousIndex]?.text ?? '') &&
+    tokens.slice(0, previousIndex).some((token) => token.isNumber) &&
+    tokens.at(-1)?.segmentIndex === tokens[match.startIndex]?.segmentIndex
   );
 }
 
@@ -104,6 +123,20 @@ function isPartOfAnotherCity({ match }: Candidate, matches: NameMatch[]): boolea
   );
 }
 
+/** True for a distant town called Mitte in "Stuttgart, Mitte". */
+function followsDistantCity({ match, tokens }: Candidate, matches: NameMatch[]): boolean {
+  const startsSegment = ({ startIndex }: NameMatch) =>
+    tokens[startIndex - 1]?.segmentIndex !== tokens[startIndex]?.segmentIndex;
+  return matches.some(
+    (other) =>
+      other.entry.kind === 'city' &&
+      other.entry.isMajor &&
+      other.endIndex === match.startIndex &&
+      startsSegment(other) &&
+      getDistanceMeters(other.entry, match.entry) > MAX_CITY_RADIUS_METERS,
+  );
+}
+
 /**
  * An anchor is an exact name whose position in the address determines the city. Every result lies
  * in the city of an anchor, which is what rules out namesakes.
@@ -114,12 +147,14 @@ export function findAnchors(tokens: Token[], matches: NameMatch[]): LocatedMatch
     .filter(isLocatedMatch)
     .map((match) => createCandidate(match, tokens, exactMatches))
     .filter((candidate) => !isNamesakeOfRegion(candidate, exactMatches))
-    .filter((candidate) => !isPartOfAnotherCity(candidate, exactMatches));
+    .filter((candidate) => !isPartOfAnotherCity(candidate, exactMatches))
+    .filter((candidate) => !followsDistantCity(candidate, exactMatches));
 
   const anchors = candidates.filter(
-    (candidate) => leadsAddress(candidate) || endsAddress(candidate),
+    (candidate) => startsAddress(candidate) || endsAddress(candidate),
   );
-  return (anchors.length > 0 ? anchors : candidates.filter(precedesItsCountry)).map(
-    (candidate) => candidate.match,
+  const fallbackAnchors = candidates.filter(
+    (candidate) => precedesItsCountry(candidate) || followsPostcode(candidate),
   );
+  return (anchors.length > 0 ? anchors : fallbackAnchors).map((candidate) => candidate.match);
 }

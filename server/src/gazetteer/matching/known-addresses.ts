@@ -8,8 +8,8 @@ import type { StreetLine } from './street-line';
 const RADIUS_METERS_BY_KIND = { street: 8_000, district: 8_000, city: 25_000 };
 
 function containsTokens(tokens: Token[], sequence: Token[]): boolean {
-  const toText = (run: Token[]) => ` ${run.map((token) => token.text).join(' ')} `;
-  return toText(tokens).includes(toText(sequence));
+  const formatTokens = (run: Token[]) => ` ${run.map((token) => token.text).join(' ')} `;
+  return formatTokens(tokens).includes(formatTokens(sequence));
 }
 
 export function matchHall(hall: KnownAddress, line: StreetLine): Location | undefined {

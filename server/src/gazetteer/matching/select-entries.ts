@@ -72,7 +72,7 @@ export function selectEntries(tokens: Token[], matches: NameMatch[]): LocatedEnt
   );
   if (new Set(entries.map(getCountryCode)).size > 1) return [];
 
-  const listedUnderNamedDistrict = (entry: LocatedEntry) =>
+  const isInNamedDistrict = (entry: LocatedEntry) =>
     matches.some((area) => area.entry.kind === 'district' && containsEntry(area.entry, entry));
-  return selectHighest(entries, (entry) => Number(listedUnderNamedDistrict(entry)));
+  return selectHighest(entries, (entry) => Number(isInNamedDistrict(entry)));
 }
