@@ -1,4 +1,4 @@
-import { FlatList, type FlatListProps,StyleSheet } from 'react-native';
+import { FlatList, type FlatListProps, StyleSheet } from 'react-native';
 
 import { EmptyState, type EmptyStateProps } from '../../components/EmptyState';
 import { SyncRefreshControl } from '../../components/SyncRefreshControl';

@@ -7,14 +7,12 @@ import { Tag, TagGroup } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
 import { Touchable } from '../../components/Touchable';
-import { showToast } from '../../lib/toast';
-import { useAppDispatch } from '../../store/hooks';
-import { followTarget, unfollowTarget } from '../../store/userData/writeThunks';
+import { useFollowToggle } from '../../hooks/useFollowToggle';
 
 export function FollowRow({ follow }: { follow: Follow }) {
-  const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const { targetType, targetId, name, region } = follow;
+  const { toggleFollowing } = useFollowToggle(follow);
 
   const openTarget = () => {
     if (targetType === 'artist') {
@@ -22,18 +20,6 @@ export function FollowRow({ follow }: { follow: Follow }) {
     } else {
       navigation.navigate('Hall', { hallId: targetId });
     }
-  };
-  const unfollowWithUndo = () => {
-    dispatch(unfollowTarget({ targetType, targetId }));
-    showToast({
-      message: `Unfollowed ${name}`,
-      action: {
-        label: 'Undo',
-        onPress: () => {
-          dispatch(followTarget({ targetType, targetId, name, region }));
-        },
-      },
-    });
   };
 
   return (
@@ -54,7 +40,7 @@ export function FollowRow({ follow }: { follow: Follow }) {
         label="unfollow"
         color="textMuted"
         aria-label={`Unfollow ${name}`}
-        onPress={unfollowWithUndo}
+        onPress={toggleFollowing}
       />
     </View>
   );

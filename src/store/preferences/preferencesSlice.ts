@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 
+import { MAP_APPS, type MapApp } from '../../lib/mapApps';
 import { accountDeleted, sessionEnded, storeHydrated } from '../session/sessionActions';
 
 const MAX_RECENT_SEARCHES = 8;
@@ -8,14 +9,13 @@ const MAX_RECENT_SEARCHES = 8;
 export const preferencesSchema = v.object({
   themePreference: v.picklist(['system', 'light', 'dark']),
   /** Null until the user chooses one. */
-  preferredMapApp: v.nullable(v.picklist(['platform', 'naver', 'kakao'])),
+  preferredMapApp: v.nullable(v.picklist(MAP_APPS)),
   /** Newest first. */
   recentSearches: v.array(v.string()),
 });
 
 export type Preferences = v.InferOutput<typeof preferencesSchema>;
 export type ThemePreference = Preferences['themePreference'];
-export type MapApp = NonNullable<Preferences['preferredMapApp']>;
 
 export const DEFAULT_PREFERENCES: Preferences = {
   themePreference: 'system',
