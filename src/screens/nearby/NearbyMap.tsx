@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { MapCanvas } from '../../components/map/MapCanvas';
 import { MapPin, PositionDot } from '../../components/map/MapPin';
+import { createCircleOverlay } from '../../lib/circleOverlay';
 import { formatCount } from '../../lib/format';
 import type { MapCamera, MapMarker, MapPadding, MapViewport } from '../../services/map';
 import { useTheme } from '../../theme/theme';
-import { createCircleOverlay } from '../../lib/circleOverlay';
 import { createPinIndex, getPins, MAX_ZOOM, type Pin } from './pins';
 import { useAreaCamera } from './useAreaCamera';
 import type { MapActions } from './useMapState';
