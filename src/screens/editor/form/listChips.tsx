@@ -1,4 +1,4 @@
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
@@ -11,7 +11,7 @@ export function AddChip({ label, onPress }: { label: string; onPress: () => void
       variant="tonal"
       icon="plus"
       label={label}
-      style={{ maxWidth: '100%' }}
+      style={styles.chip}
       onPress={() => {
         Keyboard.dismiss();
         onPress();
@@ -26,3 +26,7 @@ export function RemovableChip({ label, onRemove }: { label: string; onRemove: ()
     <Chip label={label} aria-label={`Remove ${label}`} trailingIcon="close" onPress={onRemove} />
   );
 }
+
+const styles = StyleSheet.create({
+  chip: { maxWidth: '100%' },
+});

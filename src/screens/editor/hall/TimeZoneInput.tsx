@@ -74,6 +74,7 @@ function TimeZoneList({ searchText, selectedTimeZone, onSelect }: TimeZoneListPr
   return (
     <CardFlatList
       items={timeZones}
+      searchText={searchText}
       keyExtractor={(timeZone) => timeZone}
       renderRow={(timeZone) => (
         <RecordRow

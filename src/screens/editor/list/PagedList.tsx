@@ -38,7 +38,7 @@ interface PagedListProps<Item> {
 }
 
 export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>) {
-  const { query, footer, renderRow } = props;
+  const { query, searchText, footer, renderRow } = props;
   const { colors } = useTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
   // The previous search's rows stay while the next one loads, but not once it has failed.
@@ -55,6 +55,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
   return (
     <CardFlatList
       items={items}
+      searchText={searchText}
       keyExtractor={(item) => item.id}
       renderRow={renderRow}
       onEndReached={() => {

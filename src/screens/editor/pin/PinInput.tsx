@@ -63,7 +63,7 @@ export function PinInput({
       />
       <View style={styles.footer}>
         <Text variant="caption" color="textMuted">
-          {value && 'Hold to drag, or tap'}
+          {value && 'Hold the pin to drag it'}
         </Text>
         <TextButton
           label={value ? formatCoordinates(value) : 'enter coordinates'}
