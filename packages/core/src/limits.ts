@@ -30,6 +30,8 @@ export const MAX_ADMISSION_TEXT_LENGTH = 200;
 export const MAX_PHONE_LENGTH = 40;
 export const MAX_URL_LENGTH = 2_000;
 export const MAX_SEARCH_QUERY_LENGTH = 100;
+/** Of each record type. */
+export const MAX_SEARCH_RESULT_COUNT = 30;
 export const MAX_PUSH_TOKEN_LENGTH = 4_096;
 
 // Catalog records

@@ -1,3 +1,4 @@
+import { MAX_SEARCH_RESULT_COUNT } from '@hallway/core';
 import { Injectable } from '@nestjs/common';
 
 import { ARTIST_COLUMNS } from '../artists/artists.repository';
@@ -7,7 +8,6 @@ import { createSearchCondition } from '../database/search-condition';
 import type { PlacedHall } from '../halls/dto/hall.dto';
 import { HALL_COLUMNS } from '../halls/hall-columns';
 
-const MAX_RESULT_COUNT = 30;
 /** Only this many matches are ranked, which bounds the cost of a very common term. */
 const MAX_CANDIDATE_COUNT = 200;
 
@@ -35,7 +35,7 @@ export class SearchRepository {
          )
          LIMIT ${MAX_CANDIDATE_COUNT}
        ) e
-       ORDER BY ${getRankingSql('e')} LIMIT ${MAX_RESULT_COUNT}`,
+       ORDER BY ${getRankingSql('e')} LIMIT ${MAX_SEARCH_RESULT_COUNT}`,
       search.terms,
     );
     return rows.map(({ id }) => id);
@@ -46,7 +46,7 @@ export class SearchRepository {
     return this.database.query(
       `SELECT ${ARTIST_COLUMNS}
        FROM (SELECT * FROM artist WHERE ${search.sql} LIMIT ${MAX_CANDIDATE_COUNT}) a
-       ORDER BY ${getRankingSql('a')} LIMIT ${MAX_RESULT_COUNT}`,
+       ORDER BY ${getRankingSql('a')} LIMIT ${MAX_SEARCH_RESULT_COUNT}`,
       search.terms,
     );
   }
@@ -58,7 +58,7 @@ export class SearchRepository {
        FROM (
          SELECT * FROM hall WHERE ${search.sql} AND lat IS NOT NULL LIMIT ${MAX_CANDIDATE_COUNT}
        ) h
-       ORDER BY ${getRankingSql('h')} LIMIT ${MAX_RESULT_COUNT}`,
+       ORDER BY ${getRankingSql('h')} LIMIT ${MAX_SEARCH_RESULT_COUNT}`,
       search.terms,
     );
   }

@@ -8,7 +8,7 @@ import { TextButton } from '../../components/TextButton';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { SCREEN_MARGIN } from '../../theme/metrics';
 import { ResultRow } from './ResultRow';
-import { getResultSections, type ResultSection } from './resultSections';
+import { formatResultCount, getResultSections, type ResultSection } from './resultSections';
 
 interface ResultListProps {
   results: SearchResults;
@@ -23,7 +23,7 @@ export function ResultList({ results, header, emptyState, onOpenResult }: Result
 
   const renderSectionHeader = ({ key, title, data, totalCount }: ResultSection) =>
     data.length === totalCount ? (
-      <SectionHeader title={title} meta={`${totalCount} found`} />
+      <SectionHeader title={title} meta={formatResultCount(totalCount)} />
     ) : (
       <SectionHeader
         title={title}

@@ -1,3 +1,5 @@
+import { MAX_SEARCH_RESULT_COUNT } from '@hallway/core';
+
 import type { Artist, Exhibition, PlacedHall, SearchResults } from '../../api/types';
 
 const COLLAPSED_ROW_COUNT = 4;
@@ -30,4 +32,9 @@ export function getResultSections(
     const data = isExpanded ? results : results.slice(0, COLLAPSED_ROW_COUNT);
     return { key: title, title, data, totalCount: results.length };
   });
+}
+
+/** At the server's limit, more records may match than were returned. */
+export function formatResultCount(resultCount: number): string {
+  return resultCount < MAX_SEARCH_RESULT_COUNT ? `${resultCount} found` : `first ${resultCount}`;
 }
