@@ -16,6 +16,7 @@ export function Text({ variant = 'body', color, align, style, ...props }: TextPr
   return (
     <NativeText
       maxFontSizeMultiplier={2}
+      lineBreakStrategyIOS="hangul-word"
       style={[
         TEXT_STYLES[variant],
         { color: colors[color ?? defaultColor], textAlign: align },
