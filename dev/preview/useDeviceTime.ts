@@ -1,4 +1,4 @@
-import moment from 'moment-timezone';
+import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range';
 import { useSyncExternalStore } from 'react';
 
 import type { FakeDevice } from '../fakes/fakeDevice';

@@ -35,20 +35,26 @@ function createPolygonSource(rings: Position[][]): GeoJSONSourceSpecification {
   };
 }
 
-const SOURCES = {
-  'minor-roads': createLineSource(CITIES.flatMap(buildMinorRoads)),
-  'major-roads': createLineSource(CITIES.flatMap(buildMajorRoads)),
-  bridges: createLineSource(CITIES.flatMap((city) => city.bridges)),
-  parks: createPolygonSource(CITIES.flatMap((city) => city.parks.map(buildRoundedRing))),
-  water: createPolygonSource(
-    CITIES.flatMap((city) => [
-      ...city.rivers.map((river) => buildRiverRing(river.centerline, river.widthMeters)),
-      ...city.lakes.map(buildRoundedRing),
-    ]),
-  ),
-};
+function createSources() {
+  return {
+    'minor-roads': createLineSource(CITIES.flatMap(buildMinorRoads)),
+    'major-roads': createLineSource(CITIES.flatMap(buildMajorRoads)),
+    bridges: createLineSource(CITIES.flatMap((city) => city.bridges)),
+    parks: createPolygonSource(CITIES.flatMap((city) => city.parks.map(buildRoundedRing))),
+    water: createPolygonSource(
+      CITIES.flatMap((city) => [
+        ...city.rivers.map((river) => buildRiverRing(river.centerline, river.widthMeters)),
+        ...city.lakes.map(buildRoundedRing),
+      ]),
+    ),
+  };
+}
 
-type SourceId = keyof typeof SOURCES;
+type Sources = ReturnType<typeof createSources>;
+type SourceId = keyof Sources;
+
+/** Generated for the first map, and shared by the later ones. */
+let sources: Sources | undefined;
 
 interface RoadStyle {
   /** The road fades in over the zoom level that follows. */
@@ -85,8 +91,9 @@ function createFillLayer(source: SourceId, color: string): FillLayerSpecificatio
 
 /** Generated streets, parks and water around the demo districts. It needs no network or glyphs. */
 export function createSchematicBasemap(palette: MapPalette): Basemap {
+  sources ??= createSources();
   return {
-    sources: SOURCES,
+    sources,
     layers: [
       createRoadLayer('minor-roads', palette.road, MINOR_ROAD),
       createRoadLayer('major-roads', palette.road, MAJOR_ROAD),
