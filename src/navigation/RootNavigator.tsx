@@ -21,7 +21,10 @@ import type { RootStackParamList } from './types';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
-/** Screens that need an account exist only while it is signed in, so signing out closes them. */
+/**
+ * Screens that need an account exist only while it is signed in, so signing out closes them.
+ * Metro inlines each import at its use, so `getComponent` defers a screen's modules until it opens.
+ */
 export function RootNavigator() {
   const isSignedIn = useAppSelector(selectIsSignedIn);
   const isEditor = useAppSelector(selectIsEditor);
@@ -31,30 +34,30 @@ export function RootNavigator() {
       screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
-      <Stack.Screen name="Search" component={SearchScreen} />
-      <Stack.Screen name="Exhibition" component={ExhibitionScreen} />
-      <Stack.Screen name="Artist" component={ArtistScreen} />
-      <Stack.Screen name="Hall" component={HallScreen} />
+      <Stack.Screen name="Search" getComponent={() => SearchScreen} />
+      <Stack.Screen name="Exhibition" getComponent={() => ExhibitionScreen} />
+      <Stack.Screen name="Artist" getComponent={() => ArtistScreen} />
+      <Stack.Screen name="Hall" getComponent={() => HallScreen} />
       {isSignedIn ? (
         <>
-          <Stack.Screen name="RouteBuilder" component={RouteBuilderScreen} />
-          <Stack.Screen name="Route" component={RouteScreen} />
-          <Stack.Screen name="Walk" component={WalkScreen} />
+          <Stack.Screen name="RouteBuilder" getComponent={() => RouteBuilderScreen} />
+          <Stack.Screen name="Route" getComponent={() => RouteScreen} />
+          <Stack.Screen name="Walk" getComponent={() => WalkScreen} />
         </>
       ) : (
         <Stack.Screen
           name="SignIn"
-          component={SignInScreen}
+          getComponent={() => SignInScreen}
           options={{ presentation: 'fullScreenModal' }}
         />
       )}
       {isEditor && (
         <>
-          <Stack.Screen name="EditorConsole" component={EditorConsoleScreen} />
-          <Stack.Screen name="ExhibitionForm" component={ExhibitionFormScreen} />
-          <Stack.Screen name="HallForm" component={HallFormScreen} />
-          <Stack.Screen name="ArtistForm" component={ArtistFormScreen} />
-          <Stack.Screen name="DistrictForm" component={DistrictFormScreen} />
+          <Stack.Screen name="EditorConsole" getComponent={() => EditorConsoleScreen} />
+          <Stack.Screen name="ExhibitionForm" getComponent={() => ExhibitionFormScreen} />
+          <Stack.Screen name="HallForm" getComponent={() => HallFormScreen} />
+          <Stack.Screen name="ArtistForm" getComponent={() => ArtistFormScreen} />
+          <Stack.Screen name="DistrictForm" getComponent={() => DistrictFormScreen} />
         </>
       )}
     </Stack.Navigator>

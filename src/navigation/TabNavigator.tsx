@@ -14,10 +14,10 @@ export function TabNavigator() {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Home" component={HomeScreen} />
-      <Tab.Screen name="Nearby" component={NearbyScreen} />
-      <Tab.Screen name="Saved" component={SavedScreen} />
-      <Tab.Screen name="Collection" component={CollectionScreen} />
-      <Tab.Screen name="Account" component={AccountScreen} />
+      <Tab.Screen name="Nearby" getComponent={() => NearbyScreen} />
+      <Tab.Screen name="Saved" getComponent={() => SavedScreen} />
+      <Tab.Screen name="Collection" getComponent={() => CollectionScreen} />
+      <Tab.Screen name="Account" getComponent={() => AccountScreen} />
     </Tab.Navigator>
   );
 }
