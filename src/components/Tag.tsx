@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type Tone,TONE_COLORS } from '../theme/colors';
+import { type Tone, TONE_COLORS } from '../theme/colors';
 import { RADII } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
 import { Text } from './Text';
@@ -11,7 +11,7 @@ interface TagProps {
   tone?: Tone;
 }
 
-export function Tag({ label, tone = 'neutral' }: TagProps) {
+export const Tag = memo(function Tag({ label, tone = 'neutral' }: TagProps) {
   const { colors } = useTheme();
   const { container, content } = TONE_COLORS[tone];
   return (
@@ -21,7 +21,7 @@ export function Tag({ label, tone = 'neutral' }: TagProps) {
       </Text>
     </View>
   );
-}
+});
 
 export function TagGroup({ children }: { children: ReactNode }) {
   return <View style={styles.group}>{children}</View>;

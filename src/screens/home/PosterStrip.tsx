@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { FlatList, View } from 'react-native';
 
 import type { Exhibition } from '../../api/types';
@@ -27,21 +28,36 @@ export function PosterStrip({ items }: { items: PosterStripItem[] }) {
       horizontal
       showsHorizontalScrollIndicator={false}
       initialNumToRender={3}
+      windowSize={3}
       data={items}
       keyExtractor={({ exhibition }) => exhibition.id}
-      renderItem={({ item }) => <PosterCard {...item} />}
+      renderItem={({ item: { tag, ...item } }) => (
+        <PosterCard {...item} tagLabel={tag?.label} tagTone={tag?.tone} />
+      )}
       style={styles.strip}
       contentContainerStyle={styles.cards}
     />
   );
 }
 
-function PosterCard({ exhibition, subtitle, isUnread, tag }: PosterStripItem) {
+/** The tag is passed as primitives, which `memo` can compare. */
+interface PosterCardProps extends Omit<PosterStripItem, 'tag'> {
+  tagLabel?: string;
+  tagTone?: StatusTag['tone'];
+}
+
+const PosterCard = memo(function PosterCard({
+  exhibition,
+  subtitle,
+  isUnread,
+  tagLabel,
+  tagTone,
+}: PosterCardProps) {
   const styles = useStyles();
   const navigation = useNavigation();
   return (
     <Touchable
-      aria-label={[exhibition.title, subtitle, tag?.label, isUnread && 'unread']
+      aria-label={[exhibition.title, subtitle, tagLabel, isUnread && 'unread']
         .filter(Boolean)
         .join(', ')}
       style={styles.card}
@@ -50,9 +66,9 @@ function PosterCard({ exhibition, subtitle, isUnread, tag }: PosterStripItem) {
       }}
     >
       <Poster exhibition={exhibition} width={POSTER_WIDTH} borderRadius={RADII.medium} />
-      {tag && (
+      {tagLabel !== undefined && (
         <View style={styles.tag}>
-          <Tag {...tag} />
+          <Tag label={tagLabel} tone={tagTone} />
         </View>
       )}
       <View style={styles.titleRow}>
@@ -66,7 +82,7 @@ function PosterCard({ exhibition, subtitle, isUnread, tag }: PosterStripItem) {
       </Text>
     </Touchable>
   );
-}
+});
 
 export function PosterStripSkeleton() {
   const styles = useStyles();

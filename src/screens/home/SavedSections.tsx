@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 
+import type { SavedExhibition } from '../../api/types';
 import { Button } from '../../components/Button';
 import { Card, DividedList } from '../../components/Card';
 import { ExhibitionRow } from '../../components/exhibition/ExhibitionRow';
@@ -16,17 +17,17 @@ import { PromptCard } from './PromptCard';
 
 const MAX_ROW_COUNT = 2;
 
+const SuggestionRow = memo(ExhibitionRow);
+
 export function SavedSections() {
+  // Deferred, so that a save on another screen shows there before Home updates.
+  const saved = useDeferredValue(useAppSelector(selectSavedExhibitions));
+  return saved.length > 0 && <Suggestions saved={saved} />;
+}
+
+const Suggestions = memo(function Suggestions({ saved }: { saved: SavedExhibition[] }) {
   const navigation = useNavigation();
-  const saved = useAppSelector(selectSavedExhibitions);
-  const nowMs = useNow();
-  const { openToday, endingSoon } = useMemo(
-    () => getSavedSuggestions(saved, nowMs),
-    [saved, nowMs],
-  );
-  if (saved.length === 0) {
-    return null;
-  }
+  const { openToday, endingSoon } = getSavedSuggestions(saved, useNow());
 
   const openSavedTab = () => {
     navigation.navigate('Tabs', { screen: 'Saved' });
@@ -49,7 +50,7 @@ export function SavedSections() {
         <Card>
           <DividedList>
             {openToday.slice(0, MAX_ROW_COUNT).map((exhibition) => (
-              <ExhibitionRow key={exhibition.id} exhibition={exhibition} />
+              <SuggestionRow key={exhibition.id} exhibition={exhibition} />
             ))}
           </DividedList>
           <Button
@@ -70,7 +71,7 @@ export function SavedSections() {
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   routeButton: { margin: 12, marginTop: 2 },

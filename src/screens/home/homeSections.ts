@@ -26,7 +26,7 @@ export function getSavedSuggestions(saved: readonly SavedExhibition[], nowMs: nu
   const unvisited = saved
     .filter(({ visitedAt }) => visitedAt === null)
     .map(({ exhibition }) => exhibition)
-    .sort((a, b) => Date.parse(a.endDate) - Date.parse(b.endDate));
+    .sort((a, b) => Number(a.endDate > b.endDate) - Number(a.endDate < b.endDate));
   return {
     openToday: unvisited.filter(
       (exhibition) => getAvailability(exhibition, getHallDate(exhibition, nowMs)).status === 'open',

@@ -16,12 +16,15 @@ export type Discovery = ReturnType<typeof useDiscovery>;
  */
 export function useDiscovery() {
   const { clock } = useServices();
-  const savedHall = useAppSelector((state) => selectSavedExhibitions(state)[0]?.exhibition.hall);
   const districtsQuery = useGetDistrictsQuery({});
   const districts = districtsQuery.data ?? [];
-  const origin = savedHall ?? findTimeZoneCityCenter(districts, clock.getTimeZone());
-  const cities = rankDistricts(districts, origin);
-  const district = cities[0]?.districts[0];
+  // Selecting the district, not the hall, keeps a save in the same city from re-rendering Home.
+  const district = useAppSelector((state) => {
+    const savedHall = selectSavedExhibitions(state)[0]?.exhibition.hall;
+    const origin = savedHall ?? findTimeZoneCityCenter(districts, clock.getTimeZone());
+    return rankDistricts(districts, origin)[0]?.districts[0];
+  });
+  const cities = district ? rankDistricts(districts, getDistrictCenter(district)) : [];
   const exhibitionsQuery = useGetExhibitionsInBoundsQuery(
     district
       ? { bounds: getBoundsAround(getDistrictCenter(district), district.radiusMeters) }

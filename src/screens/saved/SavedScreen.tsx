@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { SavedExhibition } from '../../api/types';
@@ -13,6 +13,7 @@ import { SyncRefreshControl } from '../../components/SyncRefreshControl';
 import { SyncStatus } from '../../components/SyncStatus';
 import { useTabBarPadding } from '../../hooks/useBottomPadding';
 import { useLocalNow } from '../../hooks/useNow';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { formatDate } from '../../lib/dates';
 import type { TabScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../store/hooks';
@@ -29,7 +30,8 @@ const TITLE = 'My exhibitions';
 type Navigation = TabScreenProps<'Saved'>['navigation'];
 
 export function SavedScreen({ navigation }: TabScreenProps<'Saved'>) {
-  const savedExhibitions = useAppSelector(selectSavedExhibitions);
+  // Deferred, so that a save on another screen shows there before this list updates.
+  const savedExhibitions = useDeferredValue(useAppSelector(selectSavedExhibitions));
   return (
     <Screen>
       {savedExhibitions.length > 0 ? (
@@ -73,12 +75,17 @@ interface SavedContentProps {
   savedExhibitions: SavedExhibition[];
 }
 
-function SavedContent({ navigation, savedExhibitions }: SavedContentProps) {
+const SavedContent = memo(function SavedContent({
+  navigation,
+  savedExhibitions,
+}: SavedContentProps) {
   const bottom = useTabBarPadding();
   const today = useLocalNow().date;
   const [pickedDate, setPickedDate] = useState(today);
   const date = pickedDate < today ? today : pickedDate;
-  const openExhibition = useOpenExhibition(navigation, date);
+  const openExhibition = useStableCallback((exhibitionId: string) =>
+    navigation.navigate('Exhibition', { exhibitionId, date }),
+  );
   const openCount = countOpenExhibitions(savedExhibitions, date);
   const dateText = date === today ? 'today' : `on ${formatDate(date).toLowerCase()}`;
 
@@ -102,20 +109,7 @@ function SavedContent({ navigation, savedExhibitions }: SavedContentProps) {
       />
     </>
   );
-}
-
-/** The callback keeps its identity when `date` changes, so that the memoized rows do too. */
-function useOpenExhibition(navigation: Navigation, date: string) {
-  const dateRef = useRef(date);
-  useEffect(() => {
-    dateRef.current = date;
-  }, [date]);
-  return useCallback(
-    (exhibitionId: string) =>
-      navigation.navigate('Exhibition', { exhibitionId, date: dateRef.current }),
-    [navigation],
-  );
-}
+});
 
 const styles = StyleSheet.create({
   planButton: {

@@ -1,13 +1,14 @@
 import type { StopOptions } from '@hallway/core';
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
 
+import type { Exhibition } from '../../../api/types';
 import { CardListItem } from '../../../components/Card';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { TextButton } from '../../../components/TextButton';
+import { useStableCallback } from '../../../hooks/useStableCallback';
 import { useServices } from '../../../services/services';
 import { SCREEN_MARGIN } from '../../../theme/metrics';
-import { getStopOptionLabels, getStopOptions } from '../stopOptions';
 import { CandidateRow } from './CandidateRow';
 import { type Candidate, groupCandidates } from './candidates';
 import type { StopSelection } from './useStopSelection';
@@ -22,8 +23,18 @@ interface CandidateListProps {
 export function CandidateList({ candidates, selection, stopOptions, header }: CandidateListProps) {
   const { date, selected, visitableIds, initialIds } = selection;
   const timeZone = useServices().clock.getTimeZone();
-  const sections = groupCandidates(candidates, visitableIds, initialIds, timeZone).map(
-    ({ region, items }) => ({ key: region, data: items }),
+  const sections = useMemo(
+    () =>
+      groupCandidates(candidates, visitableIds, initialIds, timeZone).map(({ region, items }) => ({
+        key: region,
+        data: items,
+      })),
+    [candidates, visitableIds, initialIds, timeZone],
+  );
+  const toggleExhibition = useStableCallback((exhibition: Exhibition) =>
+    selected.includes(exhibition)
+      ? selection.deselectExhibitions([exhibition])
+      : selection.selectExhibitions([exhibition]),
   );
   return (
     <SectionList
@@ -38,17 +49,15 @@ export function CandidateList({ candidates, selection, stopOptions, header }: Ca
       )}
       renderItem={({ item, index, section }) => {
         const { exhibition } = item;
-        const isSelected = selected.includes(exhibition);
-        const toggle = isSelected ? selection.deselectExhibitions : selection.selectExhibitions;
         return (
           <CardListItem isFirst={index === 0} isLast={index === section.data.length - 1}>
             <CandidateRow
               candidate={item}
               date={date}
-              optionLabels={getStopOptionLabels(getStopOptions(stopOptions, exhibition.id))}
-              isSelected={isSelected}
+              stopOptions={stopOptions.find(({ exhibitionId }) => exhibitionId === exhibition.id)}
+              isSelected={selected.includes(exhibition)}
               isDisabled={!visitableIds.has(exhibition.id)}
-              onPress={() => toggle([exhibition])}
+              onToggle={toggleExhibition}
             />
           </CardListItem>
         );

@@ -1,30 +1,35 @@
+import type { StopOptions } from '@hallway/core';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
+import type { Exhibition } from '../../../api/types';
 import { ExhibitionSummary } from '../../../components/exhibition/ExhibitionRow';
 import { StatusTags } from '../../../components/exhibition/StatusTags';
 import { Icon } from '../../../components/Icon';
 import { Tag, TagGroup } from '../../../components/Tag';
 import { Touchable } from '../../../components/Touchable';
 import { useLocalNow } from '../../../hooks/useNow';
+import { getStopOptionLabels } from '../stopOptions';
 import type { Candidate } from './candidates';
 
 interface CandidateRowProps {
   candidate: Candidate;
   date: string;
-  optionLabels: string[];
+  stopOptions: StopOptions | undefined;
   isSelected: boolean;
   isDisabled: boolean;
-  onPress: () => void;
+  onToggle: (exhibition: Exhibition) => void;
 }
 
-export function CandidateRow({
+export const CandidateRow = memo(function CandidateRow({
   candidate: { exhibition, isVisited },
   date,
-  optionLabels,
+  stopOptions,
   isSelected,
   isDisabled,
-  onPress,
+  onToggle,
 }: CandidateRowProps) {
+  const optionLabels = stopOptions ? getStopOptionLabels(stopOptions) : [];
   const isDateOver = date < useLocalNow(exhibition.hall.timeZone).date;
   const tags = isDateOver ? (
     <TagGroup>
@@ -43,7 +48,7 @@ export function CandidateRow({
       role="checkbox"
       aria-checked={isSelected}
       disabled={isDisabled}
-      onPress={onPress}
+      onPress={() => onToggle(exhibition)}
       style={styles.row}
     >
       <ExhibitionSummary
@@ -61,7 +66,7 @@ export function CandidateRow({
       )}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: 14 },

@@ -1,5 +1,5 @@
 import { type Coordinates, MAX_ROUTE_STOPS } from '@hallway/core';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import type { Exhibition, Route } from '../../../api/types';
 import { useLocalNow, useNow } from '../../../hooks/useNow';
@@ -18,9 +18,30 @@ export interface BuilderInput {
 
 export type StopSelection = ReturnType<typeof useStopSelection>;
 
+/** What can be selected on `date`, and what is selected at first. A selection changes neither. */
+function useDayCandidates(
+  { candidates, sourceRoute, shouldPreselect }: BuilderInput,
+  date: string,
+  position: Coordinates | null,
+) {
+  const nowMs = useNow();
+  return useMemo(() => {
+    const getNow = (timeZone: string) => getLocalDateTime(nowMs, timeZone);
+    const visitable = candidates.filter(({ exhibition }) => isVisitable(exhibition, date, getNow));
+    const unvisited = visitable.flatMap(({ exhibition, isVisited }) =>
+      isVisited ? [] : exhibition,
+    );
+    const preselection = shouldPreselect ? getPreselection(unvisited, position) : [];
+    return {
+      visitableIds: new Set(visitable.map(({ exhibition }) => exhibition.id)),
+      initialIds: sourceRoute?.exhibitionIds ?? preselection.map(({ id }) => id),
+    };
+  }, [candidates, sourceRoute, shouldPreselect, date, position, nowMs]);
+}
+
 /** The builder's date, and the exhibitions that are selected for it. */
 export function useStopSelection(input: BuilderInput, position: Coordinates | null) {
-  const { candidates, sourceRoute, requestedDate, shouldPreselect } = input;
+  const { candidates, sourceRoute, requestedDate } = input;
   const nowMs = useNow();
   const getNow = (timeZone: string) => getLocalDateTime(nowMs, timeZone);
   const today = useLocalNow().date;
@@ -32,11 +53,7 @@ export function useStopSelection(input: BuilderInput, position: Coordinates | nu
   const [pickedIds, setPickedIds] = useState<string[] | null>(null);
   const [deselectionNotice, setDeselectionNotice] = useState<string | null>(null);
 
-  const visitable = candidates.filter(({ exhibition }) => isVisitable(exhibition, date, getNow));
-  const visitableIds = new Set(visitable.map(({ exhibition }) => exhibition.id));
-  const unvisited = visitable.flatMap(({ exhibition, isVisited }) => (isVisited ? [] : exhibition));
-  const preselection = shouldPreselect ? getPreselection(unvisited, position) : [];
-  const initialIds = sourceRoute?.exhibitionIds ?? preselection.map(({ id }) => id);
+  const { visitableIds, initialIds } = useDayCandidates(input, date, position);
   const requested = (pickedIds ?? initialIds).flatMap(
     (id) => exhibitions.find((exhibition) => exhibition.id === id) ?? [],
   );
