@@ -20,15 +20,15 @@ export function useTheme(): Theme {
   return useContext(ThemeContext);
 }
 
-/** Builds one style sheet per color scheme, and returns a hook that selects the current one. */
+/** Returns a hook for the current color scheme's style sheet, which is built on first use. */
 export function createStylesHook<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (colors: Colors) => Styles,
 ): () => Styles {
-  const styleSheets = {
-    light: StyleSheet.create(buildStyles(COLORS.light)),
-    dark: StyleSheet.create(buildStyles(COLORS.dark)),
-  };
+  const styleSheets = new Map<ColorScheme, Styles>();
   return function useStyles() {
-    return styleSheets[useTheme().colorScheme];
+    const { colorScheme, colors } = useTheme();
+    const styleSheet = styleSheets.get(colorScheme) ?? StyleSheet.create(buildStyles(colors));
+    styleSheets.set(colorScheme, styleSheet);
+    return styleSheet;
   };
 }
