@@ -1,10 +1,10 @@
-import { type ReactNode, type Ref,useState } from 'react';
-import { TextInput, type TextInputProps,View } from 'react-native';
+import { type ReactNode, type Ref, useState } from 'react';
+import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { RADII } from '../theme/metrics';
 import { createStylesHook, useTheme } from '../theme/theme';
 import { TEXT_STYLES } from '../theme/typography';
-import { Text } from './Text';
+import { FieldGroup } from './FieldGroup';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -27,8 +27,7 @@ export function TextField({
   const { colors, colorScheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <View style={styles.field}>
-      <FieldLabel label={label} />
+    <FieldGroup label={label} error={error} hint={hint}>
       <View style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
         <TextInput
           aria-label={label}
@@ -48,40 +47,11 @@ export function TextField({
         />
         {trailing}
       </View>
-      <FieldError message={error} />
-      {hint !== undefined && !error && (
-        <Text variant="caption" color="textMuted" style={styles.inset}>
-          {hint}
-        </Text>
-      )}
-    </View>
-  );
-}
-
-export function FieldLabel({ label }: { label: string }) {
-  const styles = useStyles();
-  return (
-    <Text variant="meta" style={styles.inset}>
-      {label.toLowerCase()}
-    </Text>
-  );
-}
-
-export function FieldError({ message }: { message: string | undefined }) {
-  const styles = useStyles();
-  if (!message) {
-    return null;
-  }
-  return (
-    <Text role="alert" aria-live="polite" variant="caption" color="error" style={styles.inset}>
-      {message}
-    </Text>
+    </FieldGroup>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  field: { gap: 6 },
-  inset: { paddingHorizontal: 2 },
   box: {
     flexDirection: 'row',
     alignItems: 'center',

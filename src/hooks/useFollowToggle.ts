@@ -14,14 +14,14 @@ export function useFollowToggle({ targetType, targetId, name, region }: NamedFol
   const navigation = useNavigation();
   const isFollowing = useAppSelector((state) => selectIsFollowing(state, targetType, targetId));
 
-  const follow = () => {
+  const addFollow = () => {
     if (dispatch(followTarget({ targetType, targetId, name, region })) === 'signInRequired') {
       navigation.navigate('SignIn');
     }
   };
-  const unfollow = () => {
+  const removeFollow = () => {
     dispatch(unfollowTarget({ targetType, targetId }));
-    showToast({ message: `Unfollowed ${name}`, action: { label: 'Undo', onPress: follow } });
+    showToast({ message: `Unfollowed ${name}`, action: { label: 'Undo', onPress: addFollow } });
   };
-  return { isFollowing, toggleFollowing: isFollowing ? unfollow : follow };
+  return { isFollowing, toggleFollowing: isFollowing ? removeFollow : addFollow };
 }

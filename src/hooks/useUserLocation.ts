@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 
 import type { LocationUpdate } from '../services/location';
 import { useServices } from '../services/services';
@@ -14,12 +13,11 @@ export type UserLocation = LocationUpdate | { status: 'pending' };
 export function useUserLocation(): { location: UserLocation; retryLocation: () => void } {
   const { location: locationService } = useServices();
   const isFocused = useIsFocused();
-  const isInForeground = useIsInForeground();
   const [location, setLocation] = useState<UserLocation>({ status: 'pending' });
   const [attemptCount, setAttemptCount] = useState(0);
 
   useEffect(() => {
-    if (isFocused && isInForeground) {
+    if (isFocused) {
       return locationService.watchPosition((update) => {
         // A watch that times out indoors does not invalidate the position that it already has.
         setLocation((previous) =>
@@ -27,25 +25,11 @@ export function useUserLocation(): { location: UserLocation; retryLocation: () =
         );
       });
     }
-  }, [locationService, isFocused, isInForeground, attemptCount]);
+  }, [locationService, isFocused, attemptCount]);
 
   const retryLocation = () => {
     setLocation({ status: 'pending' });
     setAttemptCount((count) => count + 1);
   };
   return { location, retryLocation };
-}
-
-function useIsInForeground(): boolean {
-  const [isInForeground, setIsInForeground] = useState(true);
-  useEffect(() => {
-    // iOS reports "inactive" during the permission prompt, which must not cancel the watch.
-    const subscription = AppState.addEventListener('change', (state) => {
-      setIsInForeground(state !== 'background');
-    });
-    return () => {
-      subscription.remove();
-    };
-  }, []);
-  return isInForeground;
 }

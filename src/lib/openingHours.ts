@@ -11,7 +11,7 @@ import {
 import { formatDateRange } from './dates';
 import { formatHours } from './format';
 
-const MONDAY_FIRST_WEEKDAYS: readonly Weekday[] = [1, 2, 3, 4, 5, 6, 0];
+export const MONDAY_FIRST_WEEKDAYS: readonly Weekday[] = [1, 2, 3, 4, 5, 6, 0];
 const MAX_LISTED_CLOSURES = 6;
 const MAX_LISTED_SPECIAL_HOURS = 5;
 
@@ -40,6 +40,13 @@ function groupIntoRuns<Item>(
     }
   }
   return runs;
+}
+
+/** Joins consecutive dates, and returns the ranges in date order. */
+export function groupDateRanges(dates: readonly string[]): Required<Period>[] {
+  const sortedDates = [...new Set(dates)].sort();
+  const runs = groupIntoRuns(sortedDates, (previous, date) => addDays(previous, 1) === date);
+  return runs.map(({ first, last }) => ({ startDate: first, endDate: last }));
 }
 
 function formatWeekdayRun({ first, last }: Run<Weekday>): string {
@@ -77,15 +84,14 @@ export function formatClosures(
   today: string,
 ): string | null {
   const weekdays = MONDAY_FIRST_WEEKDAYS.filter((weekday) => !weeklyHours[weekday]);
-  const dates = [...new Set(closedDates)].filter((date) => isInPeriod(date, period)).sort();
-  const dateRuns = groupIntoRuns(dates, (previous, date) => addDays(previous, 1) === date);
+  const dateRanges = groupDateRanges(closedDates.filter((date) => isInPeriod(date, period)));
   const closures = [
     ...weekdays.map((weekday) => `${WEEKDAY_NAMES[weekday]}s`),
-    ...dateRuns
+    ...dateRanges
       .slice(0, MAX_LISTED_CLOSURES)
-      .map(({ first, last }) => formatDateRange(first, last, today)),
+      .map(({ startDate, endDate }) => formatDateRange(startDate, endDate, today)),
   ].join(', ');
-  const omittedCount = dateRuns.length - MAX_LISTED_CLOSURES;
+  const omittedCount = dateRanges.length - MAX_LISTED_CLOSURES;
   return omittedCount > 0 ? `${closures} and ${omittedCount} more` : closures || null;
 }
 

@@ -16,7 +16,7 @@ export interface StatusTag {
   tone: Tone;
 }
 
-export const ENDING_SOON_DAYS = 7;
+const ENDING_SOON_DAYS = 7;
 
 /** The status on `date`. When that is the hall's current date, it also reflects the time of day. */
 export function getStatusTag(

@@ -1,4 +1,4 @@
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard, Platform } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 export interface ToastContent {
@@ -11,10 +11,15 @@ const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 7000;
 
 export function showToast(content: ToastContent): void {
+  const needsAttention = content.action !== undefined || content.isError === true;
+  // The library lifts a toast above the keyboard on iOS only.
+  if (needsAttention && Platform.OS === 'android') {
+    Keyboard.dismiss();
+  }
   Toast.show({
     type: 'message',
     props: content,
-    visibilityTime: content.action || content.isError ? LONG_DURATION_MS : SHORT_DURATION_MS,
+    visibilityTime: needsAttention ? LONG_DURATION_MS : SHORT_DURATION_MS,
   });
   AccessibilityInfo.announceForAccessibility(content.message);
 }

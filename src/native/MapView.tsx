@@ -9,12 +9,10 @@ import {
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { MAX_ZOOM } from '../lib/mapScale';
 import type { MapViewProps } from '../services/map';
 import { toCameraStop, toCoordinates, toViewport } from './mapConversions';
 import { MapMarkerView } from './MapMarkerView';
-
-/** Also limits the zoom when the camera fits bounds that contain a single point. */
-const MAX_ZOOM = 18;
 
 export function MapView({
   mapStyle,

@@ -12,7 +12,7 @@ export type LocationUpdate =
 export interface LocationService {
   /**
    * Reports updates until the returned function is called. Shows the system's permission prompt
-   * if the user has not answered it yet.
+   * if the user has not answered it yet, and pauses while the app is in the background.
    */
   watchPosition: (listener: (update: LocationUpdate) => void) => () => void;
   openSettings: () => Promise<void>;

@@ -24,8 +24,11 @@ export function startStore(store: AppStore): () => void {
     const { services, persistence } = context;
     context.isRunning = true;
 
+    // iOS also reports "inactive", then "active", for Control Center and for permission prompts.
+    let isInBackground = AppState.currentState === 'background';
     const appStateSubscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') dispatch(handleForeground());
+      if (appState === 'active' && isInBackground) dispatch(handleForeground());
+      if (appState !== 'inactive') isInBackground = appState === 'background';
     });
     const unsubscribers = [
       () => appStateSubscription.remove(),

@@ -13,7 +13,7 @@ export interface ArtworkProps {
 export function Artwork({ Composition, palette }: ArtworkProps) {
   return (
     <Svg width="100%" height="100%" viewBox="0 0 80 100" preserveAspectRatio="xMidYMid slice">
-      <Rect width={80} height={100} fill={palette.ground} />
+      <Rect width={80} height={100} fill={palette.background} />
       <Composition {...palette} />
     </Svg>
   );

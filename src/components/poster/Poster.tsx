@@ -48,5 +48,5 @@ export const Poster = memo(function Poster({
 
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden' },
-  mutedOverlay: { backgroundColor: MUTED_ARTWORK_PALETTE.ground, opacity: 0.65 },
+  mutedOverlay: { backgroundColor: MUTED_ARTWORK_PALETTE.background, opacity: 0.65 },
 });

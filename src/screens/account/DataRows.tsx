@@ -5,10 +5,10 @@ import { toApiError } from '../../api/apiError';
 import { DetailRow } from '../../components/DetailRow';
 import { ConfirmSheet } from '../../components/sheet/ConfirmSheet';
 import { Spinner } from '../../components/Spinner';
+import { useShareText } from '../../hooks/useShareText';
 import { useSheetState } from '../../hooks/useSheetState';
 import { formatCount } from '../../lib/format';
 import { showToast } from '../../lib/toast';
-import { useServices } from '../../services/services';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { deleteAccount, signOut } from '../../store/session/sessionThunks';
 import {
@@ -19,13 +19,13 @@ import {
 } from '../../store/userData/selectors';
 
 export function ExportRow() {
-  const { shareText } = useServices();
+  const shareText = useShareText();
   const [exportData, { isLoading }] = useExportDataMutation();
 
   const shareData = async () => {
     try {
       const data = await exportData().unwrap();
-      await shareText({ title: 'My Hallway data', message: JSON.stringify(data, null, 2) });
+      shareText({ title: 'My Hallway data', message: JSON.stringify(data) });
     } catch (error) {
       showToast({ message: toApiError(error).message, isError: true });
     }

@@ -1,13 +1,15 @@
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Banner } from '../../components/Banner';
+import { useOpenSettings } from '../../hooks/useOpenSettings';
 import type { UserLocation } from '../../hooks/useUserLocation';
-import { showToast } from '../../lib/toast';
-import { useServices } from '../../services/services';
 
 const TEXTS = {
   denied: { title: 'Location is off', message: 'Allow it to see what’s near you.' },
-  timedOut: { title: 'Couldn’t find your location', message: 'The signal is weak here.' },
+  timedOut: {
+    title: 'Couldn’t find your location',
+    message: 'Check that Location is on, or move to where the signal is better.',
+  },
   available: { title: 'Approximate location', message: 'Distances may be off.' },
 };
 
@@ -19,18 +21,13 @@ interface LocationBannerProps {
 
 /** Explains a missing or coarse position, and offers the way to fix it. */
 export function LocationBanner({ location, onRetry, style }: LocationBannerProps) {
-  const { location: locationService } = useServices();
+  const openSettings = useOpenSettings();
   if (
     location.status === 'pending' ||
     (location.status === 'available' && !location.isApproximate)
   ) {
     return null;
   }
-  const openSettings = () => {
-    locationService.openSettings().catch(() => {
-      showToast({ message: 'Settings could not be opened.', isError: true });
-    });
-  };
   const action =
     location.status === 'timedOut'
       ? { label: 'Try again', onPress: onRetry }

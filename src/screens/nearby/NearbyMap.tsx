@@ -6,9 +6,10 @@ import { MapCanvas } from '../../components/map/MapCanvas';
 import { MapPin, PositionDot } from '../../components/map/MapPin';
 import { createCircleOverlay } from '../../lib/circleOverlay';
 import { formatCount } from '../../lib/format';
+import { MAX_ZOOM } from '../../lib/mapScale';
 import type { MapCamera, MapMarker, MapPadding, MapViewport } from '../../services/map';
 import { useTheme } from '../../theme/theme';
-import { createPinIndex, getPins, MAX_ZOOM, type Pin } from './pins';
+import { createPinIndex, getPins, type Pin } from './pins';
 import { useAreaCamera } from './useAreaCamera';
 import type { MapActions } from './useMapState';
 import type { NearbySearch } from './useNearbySearch';
@@ -50,21 +51,22 @@ export function NearbyMap(props: NearbyMapProps) {
     const zoom = Math.min(expansionZoom + EXPANSION_ZOOM_MARGIN, MAX_ZOOM);
     actions.setManualCamera({ center: coordinates, zoom, padding });
     if (search.isTruncated) {
-      actions.offerViewportSearch();
+      actions.enableViewportSearch();
     }
   };
   const markers = pins.map((pin) => createPinMarker(pin, selectedHallIds, handlePinPress));
   if (location.status === 'available') {
     const element = <PositionDot accessibilityLabel="Your location" />;
-    markers.unshift({ id: 'position', coordinates: location.position, element });
+    // Last, because Android gives a tap to the first marker under it, even one without onPress.
+    markers.push({ id: 'position', coordinates: location.position, element });
   }
 
   // The map reports a gesture only when it ends, and a GPS update can arrive before that.
-  const freezeCamera = () => {
+  const lockCamera = () => {
     if (!manualCamera) actions.setManualCamera(camera);
   };
   return (
-    <View style={StyleSheet.absoluteFill} onTouchMove={freezeCamera}>
+    <View style={StyleSheet.absoluteFill} onTouchMove={lockCamera}>
       <MapCanvas
         camera={camera}
         overlays={overlays}
@@ -74,8 +76,8 @@ export function NearbyMap(props: NearbyMapProps) {
         onViewportChange={(newViewport) => {
           actions.setViewport(newViewport);
           if (newViewport.isUserInteraction) {
-            freezeCamera();
-            actions.offerViewportSearch();
+            lockCamera();
+            actions.enableViewportSearch();
           }
         }}
       />

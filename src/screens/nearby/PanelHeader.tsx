@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Spinner } from '../../components/Spinner';
 import { Text } from '../../components/Text';
 import { Title } from '../../components/Title';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { SCREEN_MARGIN } from '../../theme/metrics';
 
 interface PanelHeaderProps {
@@ -14,9 +15,10 @@ interface PanelHeaderProps {
 }
 
 export function PanelHeader({ title, subtitle, isRefreshing, action }: PanelHeaderProps) {
+  useAnnouncement(subtitle ?? title);
   return (
     <View style={styles.header}>
-      <View aria-live="polite" style={styles.text}>
+      <View style={styles.text}>
         <Title variant="section">{title}</Title>
         {subtitle !== undefined && (
           <Text variant="meta" maxFontSizeMultiplier={1.4}>

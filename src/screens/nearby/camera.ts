@@ -1,20 +1,13 @@
-import {
-  type Coordinates,
-  EARTH_RADIUS_METERS,
-  getDistanceMeters,
-  NEARBY_RADIUS_METERS,
-} from '@hallway/core';
+import { type Coordinates, getDistanceMeters, NEARBY_RADIUS_METERS } from '@hallway/core';
 
 import type { DistrictWithCount } from '../../api/types';
 import { getDistrictCenter } from '../../lib/districts';
+import { getMetersPerPoint, WORLD_CAMERA } from '../../lib/mapScale';
 import type { MapCamera } from '../../services/map';
 import { getCameraBounds } from './mapGeometry';
 import { SAME_CITY_METERS, type SearchArea } from './searchArea';
 
 const NEIGHBORHOOD_ZOOM = 14;
-const WORLD_CAMERA: MapCamera = { center: { lat: 25, lng: 0 }, zoom: 0 };
-/** The width of the world at zoom 0, in points. */
-const TILE_SIZE = 512;
 /** Half the map's uncovered height on a typical phone, in points. */
 const VISIBLE_RADIUS = 130;
 /** Keeps a pin clear of the map's edge. */
@@ -40,8 +33,7 @@ export function getPinRadiusMeters(area: SearchArea | null, halls: readonly Coor
 /** The district's own zoom, unless that would hide a pin. */
 function getDistrictCamera(district: DistrictWithCount, pinRadiusMeters: number): MapCamera {
   const center = getDistrictCenter(district);
-  const parallelMeters = 2 * Math.PI * EARTH_RADIUS_METERS * Math.cos((center.lat * Math.PI) / 180);
-  const metersPerPoint = parallelMeters / (TILE_SIZE * 2 ** district.zoom);
+  const metersPerPoint = getMetersPerPoint(center.lat, district.zoom);
   return pinRadiusMeters <= VISIBLE_RADIUS * metersPerPoint
     ? { center, zoom: district.zoom }
     : { bounds: getCameraBounds(center, pinRadiusMeters * PIN_MARGIN_FACTOR) };

@@ -2,7 +2,8 @@ import { getBoundsAround } from '@hallway/core';
 
 import { buildHall } from '../../../dev/memory-api/factories';
 import type { PlacedHall } from '../../api/types';
-import { createPinIndex, getPins, MAX_ZOOM } from './pins';
+import { MAX_ZOOM } from '../../lib/mapScale';
+import { createPinIndex, getPins } from './pins';
 
 const hall = buildHall();
 const neighborHall = buildHall({ lat: hall.lat + 0.002 });

@@ -2,11 +2,10 @@ import type { Coordinates } from '@hallway/core';
 import Supercluster, { type PointFeature } from 'supercluster';
 
 import type { Exhibition } from '../../api/types';
+import { MAX_ZOOM } from '../../lib/mapScale';
 import type { MapViewport } from '../../services/map';
 import { expandBounds } from './mapGeometry';
 
-/** The map's highest zoom. Halls in one building are still a cluster there. */
-export const MAX_ZOOM = 18;
 /** In points: pins that are closer would overlap. */
 const CLUSTER_RADIUS = 36;
 /** Pins just outside the viewport are kept, so that they are in position during a pan. */

@@ -32,7 +32,7 @@ export type SearchArea =
   | { kind: 'bounds'; bounds: Bounds };
 
 /** Whether `position` is further from `origin` than GPS noise explains. */
-export function hasLeftOrigin(origin: Coordinates, position: Position): boolean {
+export function exceedsOriginThreshold(origin: Coordinates, position: Position): boolean {
   const thresholdMeters = Math.min(
     Math.max(position.accuracyMeters, MIN_ORIGIN_SHIFT_METERS),
     MAX_ORIGIN_SHIFT_METERS,
@@ -70,7 +70,7 @@ export function getDistrictBounds(district: DistrictWithCount): Bounds {
 }
 
 /** A district is a circle, so that its list has as many rows as its chip counts. */
-export function isInSearchArea(point: Coordinates, area: SearchArea): boolean {
+function isInSearchArea(point: Coordinates, area: SearchArea): boolean {
   switch (area.kind) {
     case 'nearby':
       return getDistanceMeters(area.center, point) <= NEARBY_RADIUS_METERS;
@@ -83,44 +83,32 @@ export function isInSearchArea(point: Coordinates, area: SearchArea): boolean {
   }
 }
 
-/** Returns a function that gives a hall's local date. Each time zone is converted once. */
-function createDateResolver(date: string | undefined, nowMs: number) {
-  const datesByTimeZone = new Map<string, string>();
-  return ({ hall: { timeZone } }: Exhibition): string => {
-    const localDate =
-      date ?? datesByTimeZone.get(timeZone) ?? getLocalDateTime(nowMs, timeZone).date;
-    datesByTimeZone.set(timeZone, localDate);
-    return localDate;
-  };
-}
-
 interface DayFilter {
   /** Defaults to each hall's date at `nowMs`. */
   date: string | undefined;
   nowMs: number;
 }
 
+function resolveDate({ hall }: Exhibition, { date, nowMs }: DayFilter): string {
+  return date ?? getLocalDateTime(nowMs, hall.timeZone).date;
+}
+
 export function filterOpenInArea(
   exhibitions: readonly Exhibition[],
   area: SearchArea,
-  { date, nowMs }: DayFilter,
+  day: DayFilter,
 ): Exhibition[] {
-  const getDate = createDateResolver(date, nowMs);
   return exhibitions.filter(
     (exhibition) =>
       isInSearchArea(exhibition.hall, area) &&
-      getAvailability(exhibition, getDate(exhibition)).status === 'open',
+      getAvailability(exhibition, resolveDate(exhibition, day)).status === 'open',
   );
 }
 
 /** Leaves out what has ended or is no longer listed. */
-export function filterCurrent(
-  exhibitions: readonly Exhibition[],
-  { date, nowMs }: DayFilter,
-): Exhibition[] {
-  const getDate = createDateResolver(date, nowMs);
+export function filterCurrent(exhibitions: readonly Exhibition[], day: DayFilter): Exhibition[] {
   return exhibitions.filter(
-    (exhibition) => exhibition.published && exhibition.endDate >= getDate(exhibition),
+    (exhibition) => exhibition.published && exhibition.endDate >= resolveDate(exhibition, day),
   );
 }
 

@@ -48,7 +48,7 @@ export function useMapState(params: { districtId: string } | undefined) {
         }),
       selectHalls: (selectedHallIds: string[]) => updateState({ selectedHallIds }),
       setManualCamera: (manualCamera: MapCamera) => updateState({ manualCamera }),
-      offerViewportSearch: () => updateState({ canSearchViewport: true }),
+      enableViewportSearch: () => updateState({ canSearchViewport: true }),
     };
   }, []);
   return { ...state, viewport, actions };

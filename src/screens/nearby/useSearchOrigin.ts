@@ -2,7 +2,7 @@ import type { Coordinates } from '@hallway/core';
 import { useState } from 'react';
 
 import type { UserLocation } from '../../hooks/useUserLocation';
-import { hasLeftOrigin } from './searchArea';
+import { exceedsOriginThreshold } from './searchArea';
 
 /** The position that searches start from. It ignores GPS jitter, so jitter sends no requests. */
 export function useSearchOrigin(location: UserLocation): Coordinates | null {
@@ -10,7 +10,7 @@ export function useSearchOrigin(location: UserLocation): Coordinates | null {
   if (location.status !== 'available') {
     return null;
   }
-  if (origin && !hasLeftOrigin(origin, location.position)) {
+  if (origin && !exceedsOriginThreshold(origin, location.position)) {
     return origin;
   }
   const newOrigin = { lat: location.position.lat, lng: location.position.lng };

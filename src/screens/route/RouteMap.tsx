@@ -11,6 +11,7 @@ import {
   formatStopNumbers,
   getRouteBounds,
   getStopPins,
+  isOverlapping,
   type MapStop,
 } from './routeGeometry';
 import { useRouteCamera } from './useRouteCamera';
@@ -73,8 +74,9 @@ export function RouteMap({
       ),
     };
   });
-  // Later markers are drawn on top, and the earlier stops matter more where pins overlap.
-  const markers = [startMarker, ...hallMarkers.reverse()];
+  // On Android a start marker under a pin would take that pin's taps.
+  const isStartCovered = stops.some(({ hall }) => isOverlapping(startPoint, hall, zoom));
+  const markers = isStartCovered ? hallMarkers : [startMarker, ...hallMarkers];
   return (
     <MapCanvas
       camera={camera}

@@ -1,21 +1,19 @@
 import {
   type Bounds,
   type Coordinates,
-  EARTH_RADIUS_METERS,
   estimateLeg,
   getBoundsAround,
   getDistanceMeters,
 } from '@hallway/core';
 import type { Feature, LineString } from 'geojson';
 
+import { getMetersPerPoint } from '../../lib/mapScale';
 import type { MapOverlay } from '../../services/map';
 import type { Colors } from '../../theme/colors';
 
 const OVERLAY_ID = 'route';
 /** Keeps the camera from zooming to a single point. */
 const POINT_MARGIN_METERS = 40;
-/** In points, as MapLibre defines its zoom levels. */
-const TILE_SIZE = 512;
 /** In points, between the centers of two pins. */
 const MIN_PIN_DISTANCE = 24;
 
@@ -30,19 +28,16 @@ export interface StopPin {
   stops: MapStop[];
 }
 
-function getMetersPerPoint(lat: number, zoom: number): number {
-  const parallelMeters = 2 * Math.PI * EARTH_RADIUS_METERS * Math.cos((lat * Math.PI) / 180);
-  return parallelMeters / (TILE_SIZE * 2 ** zoom);
+/** Whether a marker at `point` would be hidden by a pin at `hall`. */
+export function isOverlapping(point: Coordinates, hall: Coordinates, zoom: number): boolean {
+  return getDistanceMeters(point, hall) < MIN_PIN_DISTANCE * getMetersPerPoint(hall.lat, zoom);
 }
 
 /** Stops in one hall share a pin, and so do stops whose pins would hide each other at `zoom`. */
 export function getStopPins(stops: readonly MapStop[], zoom: number): StopPin[] {
   const pins: StopPin[] = [];
   for (const stop of stops) {
-    const minDistanceMeters = MIN_PIN_DISTANCE * getMetersPerPoint(stop.hall.lat, zoom);
-    const sharedPin = pins.find(
-      ({ hall }) => getDistanceMeters(hall, stop.hall) < minDistanceMeters,
-    );
+    const sharedPin = pins.find(({ hall }) => isOverlapping(stop.hall, hall, zoom));
     if (sharedPin) {
       sharedPin.stops.push(stop);
     } else {

@@ -23,8 +23,6 @@ import { selectCachedExhibition } from './selectors';
 
 export interface CatalogResult<Data> {
   data: Data | undefined;
-  /** Fetching, with nothing to show yet. */
-  isLoading: boolean;
   isFetching: boolean;
   /** `data` comes from the device, so it may be incomplete or out of date. */
   isFromCache: boolean;
@@ -48,7 +46,6 @@ function combineWithCache<Data>(
   const data = error?.status === 404 ? undefined : (query.currentData ?? cachedData);
   return {
     data,
-    isLoading: data === undefined && query.isFetching,
     isFetching: query.isFetching,
     isFromCache: data !== undefined && query.currentData === undefined,
     error,

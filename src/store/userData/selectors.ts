@@ -57,10 +57,6 @@ export function selectSavedExhibition(
   return selectUserRecords(state).saves[exhibitionId];
 }
 
-export function selectIsSaved(state: RootState, exhibitionId: string): boolean {
-  return selectSavedExhibition(state, exhibitionId) !== undefined;
-}
-
 export const selectFollows = createSelector(
   [(state: RootState) => selectUserRecords(state).follows],
   (follows) => Object.values(follows).sort((a, b) => a.name.localeCompare(b.name)),

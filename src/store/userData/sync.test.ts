@@ -74,10 +74,23 @@ describe('refetching', () => {
     phone.api.addSaves(phone.userId, buildSavedExhibition());
     const [, reportAppState] = jest.mocked(AppState.addEventListener).mock.lastCall!;
 
+    reportAppState('background');
     reportAppState('active');
     await advanceTime();
 
     expect(phone.select(selectSavedExhibitions)).toHaveLength(1);
+  });
+
+  test('returning from a system prompt does not refetch', async () => {
+    const phone = await launchSignedIn();
+    phone.api.addSaves(phone.userId, buildSavedExhibition());
+    const [, reportAppState] = jest.mocked(AppState.addEventListener).mock.lastCall!;
+
+    reportAppState('inactive');
+    reportAppState('active');
+    await advanceTime();
+
+    expect(phone.select(selectSavedExhibitions)).toHaveLength(0);
   });
 
   test('a push message refetches', async () => {

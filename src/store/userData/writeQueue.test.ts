@@ -2,7 +2,12 @@ import { buildExhibition, buildRoute } from '../../../dev/memory-api/factories';
 import type { Fault } from '../../../dev/memory-api/memoryApi';
 import { advanceTime, launchSignedIn } from '../../../dev/testing/testPhone';
 import { getDayOptions } from './routes';
-import { selectIsSaved, selectPendingWriteCount, selectRoute, selectRoutes } from './selectors';
+import {
+  selectPendingWriteCount,
+  selectRoute,
+  selectRoutes,
+  selectSavedExhibition,
+} from './selectors';
 import {
   createRoute,
   deleteRoute,
@@ -34,7 +39,7 @@ test('a write made offline is visible at once', async () => {
 
   phone.dispatch(saveExhibition(exhibition));
 
-  expect(phone.select((state) => selectIsSaved(state, exhibition.id))).toBe(true);
+  expect(phone.select((state) => selectSavedExhibition(state, exhibition.id))).toBeDefined();
 });
 
 test('a write made offline survives a restart and is sent on reconnect', async () => {
@@ -162,8 +167,8 @@ test('a refusal rolls back only the refused write', async () => {
 
   await phone.setConnected(true);
 
-  expect(phone.select((state) => selectIsSaved(state, exhibition.id))).toBe(false);
-  expect(phone.select((state) => selectIsSaved(state, otherExhibition.id))).toBe(true);
+  expect(phone.select((state) => selectSavedExhibition(state, exhibition.id))).toBeUndefined();
+  expect(phone.select((state) => selectSavedExhibition(state, otherExhibition.id))).toBeDefined();
 });
 
 test('a refusal shows a toast with the subject and the reason', async () => {

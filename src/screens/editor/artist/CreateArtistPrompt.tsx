@@ -5,7 +5,7 @@ import { useCreateArtistMutation } from '../../../api/editorApi';
 import type { Artist } from '../../../api/types';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
-import { FieldError } from '../../../components/TextField';
+import { FieldError } from '../../../components/FieldGroup';
 import { useNamesake } from './useNamesake';
 
 interface CreateArtistPromptProps {

@@ -6,7 +6,7 @@ import { Chip, ChipGroup } from '../../../components/Chip';
 import { formatCount } from '../../../lib/format';
 import { FormField } from '../form/FormField';
 import { DATE_PAIR_STYLES, DateInput } from '../schedule/DateInput';
-import { validateFirstDay, validateLastDay } from './exhibitionRules';
+import { validateEndDateField, validateStartDateField } from './exhibitionRules';
 import type { ExhibitionValues } from './exhibitionValues';
 
 const COMMON_WEEK_COUNTS = [2, 4, 6];
@@ -27,7 +27,7 @@ export function DateFields({ form }: { form: UseFormReturn<ExhibitionValues> }) 
         <FormField
           control={control}
           name="startDate"
-          validate={validateFirstDay}
+          validate={validateStartDateField}
           deps={endDate ? ['endDate'] : undefined}
           style={DATE_PAIR_STYLES.column}
           render={(input) => <DateInput {...input} label="Start date" />}
@@ -35,7 +35,7 @@ export function DateFields({ form }: { form: UseFormReturn<ExhibitionValues> }) 
         <FormField
           control={control}
           name="endDate"
-          validate={validateLastDay}
+          validate={validateEndDateField}
           style={DATE_PAIR_STYLES.column}
           render={(input) => <DateInput {...input} label="End date" initialDate={startDate} />}
         />

@@ -23,7 +23,7 @@ interface ExhibitionFieldsProps {
 
 export function ExhibitionFields({ form, savedExhibition, initialHall }: ExhibitionFieldsProps) {
   const { control, trigger } = form;
-  const { hall, rememberHall } = useSelectedHall(control, initialHall);
+  const { hall, setFallbackHall } = useSelectedHall(control, initialHall);
 
   // The hall's rule reads its record, which changes outside the form when its pin is placed.
   useEffect(() => {
@@ -49,7 +49,7 @@ export function ExhibitionFields({ form, savedExhibition, initialHall }: Exhibit
             hall={hall}
             error={error}
             onSelect={(selectedHall) => {
-              rememberHall(selectedHall);
+              setFallbackHall(selectedHall);
               onChange(selectedHall.id);
             }}
           />

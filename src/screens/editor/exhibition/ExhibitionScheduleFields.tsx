@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Hall } from '../../../api/types';
 import { Card } from '../../../components/Card';
-import { FormSection } from '../form/FieldGroup';
 import { FormField, type InputProps } from '../form/FormField';
+import { FormSection } from '../form/FormSection';
 import { ToggleRow } from '../form/ToggleRow';
 import { ClosedDatesInput } from '../schedule/ClosedDatesInput';
 import { validateClosedDates } from '../schedule/dateRanges';

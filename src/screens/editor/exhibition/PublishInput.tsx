@@ -7,13 +7,14 @@ import { useGetFollowerCountQuery } from '../../../api/editorApi';
 import type { EditorExhibition, Hall } from '../../../api/types';
 import { Button } from '../../../components/Button';
 import { CardList } from '../../../components/Card';
+import { FieldGroup } from '../../../components/FieldGroup';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { useLocalNow } from '../../../hooks/useNow';
-import { FieldGroup } from '../form/FieldGroup';
 import type { InputProps } from '../form/FormField';
 import { ToggleRow } from '../form/ToggleRow';
-import { describePublishing, getPublishBlockers } from './exhibitionRules';
+import { describePublishing } from './describePublishing';
+import { getPublishBlockers } from './exhibitionRules';
 import { type ExhibitionValues, getArtistIds } from './exhibitionValues';
 
 interface PublishInputProps extends InputProps<boolean> {

@@ -2,8 +2,8 @@ import { MAX_ADMISSION_TEXT_LENGTH, MAX_DESCRIPTION_LENGTH, validateWebUrl } fro
 import type { Control } from 'react-hook-form';
 
 import { Card } from '../../../components/Card';
-import { FormSection } from '../form/FieldGroup';
 import { FormField } from '../form/FormField';
+import { FormSection } from '../form/FormSection';
 import { FormTextField, URL_INPUT_PROPS } from '../form/FormTextField';
 import { ToggleRow } from '../form/ToggleRow';
 import type { ExhibitionValues } from './exhibitionValues';

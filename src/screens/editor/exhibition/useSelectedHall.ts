@@ -12,8 +12,8 @@ import type { ExhibitionValues } from './exhibitionValues';
  */
 export function useSelectedHall(control: Control<ExhibitionValues>, initialHall: Hall | undefined) {
   const hallId = useWatch({ control, name: 'hallId' });
-  const [rememberedHall, rememberHall] = useState(initialHall);
+  const [rememberedHall, setFallbackHall] = useState(initialHall);
   const { currentData } = useGetEditorHallQuery(hallId || skipToken);
   const hall = currentData ?? (rememberedHall?.id === hallId ? rememberedHall : undefined);
-  return { hall, rememberHall };
+  return { hall, setFallbackHall };
 }

@@ -1,11 +1,11 @@
 import { Keyboard, View } from 'react-native';
 
+import { FieldGroup } from '../../../components/FieldGroup';
 import { Icon, type IconName } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { RADII } from '../../../theme/metrics';
 import { createStylesHook } from '../../../theme/theme';
-import { FieldGroup } from './FieldGroup';
 
 interface SelectInputProps {
   label: string;

@@ -1,8 +1,8 @@
 import { Card } from '../../../components/Card';
 import { DetailRow } from '../../../components/DetailRow';
+import { FieldGroup } from '../../../components/FieldGroup';
 import type { IconName } from '../../../components/Icon';
 import { Stepper, type StepperProps } from '../../../components/Stepper';
-import { FieldGroup } from './FieldGroup';
 
 interface StepperInputProps extends StepperProps {
   icon: IconName;

@@ -8,8 +8,8 @@ import {
 import { type Control, type UseFormReturn, useWatch } from 'react-hook-form';
 
 import type { GeocodeResult } from '../../../api/types';
-import { FormSection } from '../form/FieldGroup';
 import { FormField } from '../form/FormField';
+import { FormSection } from '../form/FormSection';
 import { FormTextField, URL_INPUT_PROPS } from '../form/FormTextField';
 import { usePinPlacement } from '../pin/usePinPlacement';
 import { HallLocationFields } from './HallLocationFields';

@@ -5,8 +5,8 @@ import {
 } from '@hallway/core';
 import { type Control, useWatch } from 'react-hook-form';
 
-import { FormSection } from '../form/FieldGroup';
 import { FormField } from '../form/FormField';
+import { FormSection } from '../form/FormSection';
 import { StepperInput } from '../form/StepperInput';
 import { ClosedDatesInput } from '../schedule/ClosedDatesInput';
 import { validateClosedDates } from '../schedule/dateRanges';

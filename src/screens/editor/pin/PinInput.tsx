@@ -2,9 +2,9 @@ import type { Coordinates } from '@hallway/core';
 import { StyleSheet, View } from 'react-native';
 
 import type { GeocodeResult } from '../../../api/types';
+import { FieldError } from '../../../components/FieldGroup';
 import { Text } from '../../../components/Text';
 import { TextButton } from '../../../components/TextButton';
-import { FieldError } from '../../../components/TextField';
 import { useSheetState } from '../../../hooks/useSheetState';
 import type { InputProps } from '../form/FormField';
 import { formatCoordinates, isSamePoint } from './coordinates';

@@ -6,6 +6,7 @@ import { useGetDistrictsQuery } from '../../../api/catalogApi';
 import { MapCanvas } from '../../../components/map/MapCanvas';
 import { MapPin } from '../../../components/map/MapPin';
 import { Tag } from '../../../components/Tag';
+import { WORLD_CAMERA } from '../../../lib/mapScale';
 import type { MapCamera, MapOverlay } from '../../../services/map';
 import type { Tone } from '../../../theme/colors';
 import { RADII } from '../../../theme/metrics';
@@ -20,7 +21,6 @@ export interface PinMapProps {
   onMove: (coordinates: Coordinates) => void;
 }
 
-const WORLD_CAMERA: MapCamera = { center: { lat: 30, lng: 20 }, zoom: 0 };
 const CITY_ZOOM = 12;
 const PIN_RING_SIZE = 68;
 

@@ -1,13 +1,14 @@
 import { Chip, ChipGroup } from '../../../components/Chip';
+import { FieldGroup } from '../../../components/FieldGroup';
 import { useLocalNow } from '../../../hooks/useNow';
 import { useSheetState } from '../../../hooks/useSheetState';
 import { formatDateRange } from '../../../lib/dates';
-import { FieldGroup } from '../form/FieldGroup';
+import { groupDateRanges } from '../../../lib/openingHours';
 import type { InputProps } from '../form/FormField';
 import { AddChip, RemovableChip } from '../form/listChips';
 import { AddDateChip } from './AddDateChip';
 import { ClosedRangeSheet } from './ClosedRangeSheet';
-import { addDateRange, groupDateRanges, removeDateRange } from './dateRanges';
+import { addDateRange, removeDateRange } from './dateRanges';
 
 interface ClosedDatesInputProps extends InputProps<string[]> {
   label: string;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FieldError } from '../../../components/TextField';
+import { FieldError } from '../../../components/FieldGroup';
 
 /** One day of a card of hours, with its own error. */
 export function ScheduleRow({ error, children }: { error: string | null; children: ReactNode }) {

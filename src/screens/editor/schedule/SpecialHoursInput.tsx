@@ -9,12 +9,12 @@ import { StyleSheet } from 'react-native';
 
 import { CardList } from '../../../components/Card';
 import { ChipGroup } from '../../../components/Chip';
+import { FieldGroup } from '../../../components/FieldGroup';
 import { IconButton } from '../../../components/IconButton';
 import { Tag } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
 import { useLocalNow } from '../../../hooks/useNow';
 import { formatShortDate } from '../../../lib/dates';
-import { FieldGroup } from '../form/FieldGroup';
 import type { InputProps } from '../form/FormField';
 import { AddDateChip } from './AddDateChip';
 import { HoursInput } from './HoursInput';

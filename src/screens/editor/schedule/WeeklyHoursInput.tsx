@@ -10,16 +10,18 @@ import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { CardList } from '../../../components/Card';
+import { FieldGroup } from '../../../components/FieldGroup';
 import { Text } from '../../../components/Text';
 import { TextButton } from '../../../components/TextButton';
 import { Toggle } from '../../../components/Toggle';
 import { formatHours } from '../../../lib/format';
+import { MONDAY_FIRST_WEEKDAYS } from '../../../lib/openingHours';
 import { showToast } from '../../../lib/toast';
-import { FieldGroup, FormSection } from '../form/FieldGroup';
 import type { InputProps } from '../form/FormField';
+import { FormSection } from '../form/FormSection';
 import { HoursInput } from './HoursInput';
 import { ScheduleRow } from './ScheduleRow';
-import { createWeeklyHours, getTemplateHours, WEEKDAYS_FROM_MONDAY } from './weeklyHours';
+import { createWeeklyHours, getTemplateHours } from './weeklyHours';
 
 const WEEKDAY_LABEL_WIDTH = 40;
 
@@ -46,7 +48,7 @@ export function WeeklyHoursInput({ value, error, onChange }: InputProps<WeeklyHo
         hint="To close at midnight, choose 00:00."
       >
         <CardList>
-          {WEEKDAYS_FROM_MONDAY.map((weekday) => (
+          {MONDAY_FIRST_WEEKDAYS.map((weekday) => (
             <WeekdayRow
               key={weekday}
               weekday={weekday}

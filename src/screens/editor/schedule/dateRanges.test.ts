@@ -1,6 +1,7 @@
 import { addDays, MAX_CLOSED_DATES } from '@hallway/core';
 
-import { addDateRange, groupDateRanges, removeDateRange, validateClosedRange } from './dateRanges';
+import { groupDateRanges } from '../../../lib/openingHours';
+import { addDateRange, removeDateRange, validateClosedRange } from './dateRanges';
 
 const NEW_YEAR = { startDate: '2026-12-31', endDate: '2027-01-01' };
 

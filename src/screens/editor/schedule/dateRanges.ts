@@ -6,20 +6,6 @@ export interface DateRange {
   endDate: string;
 }
 
-/** Joins consecutive dates, and returns the ranges in date order. */
-export function groupDateRanges(dates: readonly string[]): DateRange[] {
-  const ranges: DateRange[] = [];
-  for (const date of [...new Set(dates)].sort()) {
-    const lastRange = ranges.at(-1);
-    if (lastRange && addDays(lastRange.endDate, 1) === date) {
-      lastRange.endDate = date;
-    } else {
-      ranges.push({ startDate: date, endDate: date });
-    }
-  }
-  return ranges;
-}
-
 function countDates({ startDate, endDate }: DateRange): number {
   return getDayDifference(startDate, endDate) + 1;
 }

@@ -3,9 +3,9 @@ import type { StartPoint } from '@hallway/core';
 import type { Exhibition } from '../../../api/types';
 import { DetailRow } from '../../../components/DetailRow';
 import { ActionSheet, type SheetAction } from '../../../components/sheet/ActionSheet';
+import { useOpenSettings } from '../../../hooks/useOpenSettings';
 import { useSheetState } from '../../../hooks/useSheetState';
 import type { UserLocation } from '../../../hooks/useUserLocation';
-import { useServices } from '../../../services/services';
 import { CURRENT_LOCATION_LABEL, getHallStartPoint } from '../startPoint';
 import type { StartChoice } from './dayDefaults';
 
@@ -27,7 +27,7 @@ export function StartPointRow({
   onRetryLocation,
   onChange,
 }: StartPointRowProps) {
-  const { location: locationService } = useServices();
+  const openSettings = useOpenSettings();
   const { openSheet, sheetProps } = useSheetState();
   const halls = [...new Map(exhibitions.map(({ hall }) => [hall.id, hall])).values()];
 
@@ -38,7 +38,7 @@ export function StartPointRow({
     onPress: () => {
       onChange('currentLocation');
       if (location.status === 'denied') {
-        void locationService.openSettings();
+        openSettings();
       } else if (location.status === 'timedOut') {
         onRetryLocation();
       }

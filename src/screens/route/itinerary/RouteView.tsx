@@ -1,11 +1,11 @@
 import { useMemo, useState } from 'react';
 
 import { Button } from '../../../components/Button';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useLocalNow } from '../../../hooks/useNow';
 import { getRouteChanges } from '../../../lib/routeSchedule';
 import { MapPanelLayout } from '../MapPanelLayout';
 import { getRouteBounds } from '../routeGeometry';
-import { useAnnouncement } from '../useAnnouncement';
 import { RouteAdvice } from './RouteAdvice';
 import { RouteHeader } from './RouteHeader';
 import { RouteStops } from './RouteStops';

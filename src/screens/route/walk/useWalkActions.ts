@@ -24,7 +24,7 @@ export function useWalkActions(situation: WalkSituation, progress: WalkProgress)
   );
   const currentCheckpoint = { point: progress.origin.point, time };
 
-  const offerUndo = (message: string, onUndo?: () => void) => {
+  const showUndoToast = (message: string, onUndo?: () => void) => {
     const undoAction = () => {
       dispatch(walkRestored(walk));
       onUndo?.();
@@ -42,7 +42,7 @@ export function useWalkActions(situation: WalkSituation, progress: WalkProgress)
     completeStop: () => {
       dispatch(markVisited(nextExhibition));
       finishStop('completed', { point: getHallStartPoint(nextExhibition.hall), time });
-      offerUndo(`Visited “${nextExhibition.title}”`, () => {
+      showUndoToast(`Visited “${nextExhibition.title}”`, () => {
         if (!wasVisited) {
           dispatch(unmarkVisited(nextExhibition.id));
         }
@@ -50,21 +50,21 @@ export function useWalkActions(situation: WalkSituation, progress: WalkProgress)
     },
     skipStop: () => {
       finishStop('skipped', currentCheckpoint);
-      offerUndo(`Skipped “${nextExhibition.title}”`);
+      showUndoToast(`Skipped “${nextExhibition.title}”`);
     },
     endBreak: () => {
       dispatch(walkBreakEnded(currentCheckpoint));
-      offerUndo('Break ended');
+      showUndoToast('Break ended');
     },
     skipBreak: () => {
       dispatch(walkBreakEnded(walk.checkpoint));
-      offerUndo('Break skipped');
+      showUndoToast('Break skipped');
     },
     replanFromHere: () => {
       const walkPlan = replanWalk(situation);
       dispatch(walkReplanned({ ...walkPlan, replannedAt: dispatch(getTimestamp()) }));
       const droppedCount = walk.remainingExhibitionIds.length - walkPlan.plan.stops.length;
-      offerUndo(
+      showUndoToast(
         droppedCount > 0
           ? `Replanned without ${formatCount(droppedCount, 'stop')} that won’t fit`
           : 'Replanned with every stop',
@@ -72,7 +72,7 @@ export function useWalkActions(situation: WalkSituation, progress: WalkProgress)
     },
     finishEarly: () => {
       dispatch(walkFinishedEarly(dispatch(getTimestamp())));
-      offerUndo('Walk finished');
+      showUndoToast('Walk finished');
     },
   };
 }

@@ -22,16 +22,16 @@ export function getPaceNotice(
   exhibitions: readonly Exhibition[],
 ): { title: string; message: string; tone: Tone } {
   const title = formatDelay(delayMinutes);
-  const [firstRisk, ...otherRisks] = projection.unscheduledStops;
-  if (!firstRisk) {
+  const [firstUnscheduledStop, ...otherUnscheduledStops] = projection.unscheduledStops;
+  if (!firstUnscheduledStop) {
     const tone = delayMinutes >= DELAY_TOLERANCE_MINUTES ? 'warning' : 'positive';
     return { title, message: 'Every stop still fits.', tone };
   }
-  const exhibition = exhibitions.find(({ id }) => id === firstRisk.exhibitionId);
-  const warning = `“${exhibition?.title ?? ''}” won’t fit. ${firstRisk.reason}.`;
+  const exhibition = exhibitions.find(({ id }) => id === firstUnscheduledStop.exhibitionId);
+  const warning = `“${exhibition?.title ?? ''}” won’t fit. ${firstUnscheduledStop.reason}.`;
   const otherWarning =
-    otherRisks.length > 0
-      ? ` ${formatCount(otherRisks.length, 'more stop')} won’t fit either.`
+    otherUnscheduledStops.length > 0
+      ? ` ${formatCount(otherUnscheduledStops.length, 'more stop')} won’t fit either.`
       : '';
   return { title, message: warning + otherWarning, tone: 'error' };
 }

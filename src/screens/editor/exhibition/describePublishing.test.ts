@@ -1,4 +1,4 @@
-import { describePublishing, type PublishState } from './exhibitionRules';
+import { describePublishing, type PublishState } from './describePublishing';
 
 const DRAFT: PublishState = {
   isPublished: false,
