@@ -22,6 +22,9 @@ const VARIANTS = {
 
 const DISABLED_COLORS = { container: 'border', border: 'border', content: 'textMuted' } as const;
 
+/** Buttons are often pinned, where a label of two lines would cover the content. */
+const MAX_LABEL_SCALE = 1.5;
+
 export interface ButtonProps extends Omit<TouchableProps, 'children' | 'disabled'> {
   label: string;
   onPress: () => void;
@@ -63,6 +66,7 @@ export function Button({
         variant={isCompact ? 'label' : 'bodyStrong'}
         color={content}
         align="center"
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
         style={styles.label}
       >
         {label}

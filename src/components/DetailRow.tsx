@@ -1,9 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { type ColorName } from '../theme/colors';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** A label wraps beside its control down to this width, and then the control moves below it. */
+const MIN_LABEL_WIDTH = 66;
 
 interface DetailRowProps {
   label: string;
@@ -13,7 +17,8 @@ interface DetailRowProps {
   children?: ReactNode;
   onPress?: () => void;
   /** Shown when `onPress` is set. */
-  actionIcon?: IconName;
+  actionIcon?: IconName | null;
+  actionIconColor?: ColorName;
   /** Names the action of `onPress` when the label and the value do not. */
   accessibilityLabel?: string;
   isDestructive?: boolean;
@@ -27,14 +32,21 @@ export function DetailRow({
   children,
   onPress,
   actionIcon = 'chevron-right',
+  actionIconColor,
   accessibilityLabel,
   isDestructive = false,
 }: DetailRowProps) {
+  const { fontScale } = useWindowDimensions();
+  const labelColor = value === undefined && !children ? 'text' : 'textSecondary';
+  const controlLabelStyle = [styles.controlLabel, { flexBasis: MIN_LABEL_WIDTH * fontScale }];
   const content = (
     <>
       {icon && <Icon name={icon} color={isDestructive ? 'error' : 'textMuted'} />}
       <View style={styles.body}>
-        <Text color={isDestructive ? 'error' : 'textSecondary'} style={styles.text}>
+        <Text
+          color={isDestructive ? 'error' : labelColor}
+          style={children ? controlLabelStyle : styles.text}
+        >
           {label}
         </Text>
         {value !== undefined && (
@@ -52,9 +64,11 @@ export function DetailRow({
   return (
     <Touchable aria-label={accessibilityLabel} onPress={onPress} style={styles.row}>
       {content}
-      <View style={styles.actionIcon}>
-        <Icon name={actionIcon} size={18} />
-      </View>
+      {actionIcon && (
+        <View style={styles.actionIcon}>
+          <Icon name={actionIcon} size={18} color={actionIconColor} />
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -78,5 +92,6 @@ const styles = StyleSheet.create({
     columnGap: 12,
   },
   text: { flexShrink: 1 },
+  controlLabel: { flexGrow: 1, marginVertical: 6 },
   actionIcon: { marginHorizontal: -4 },
 });

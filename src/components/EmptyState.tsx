@@ -1,13 +1,16 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 import { RADII } from '../theme/metrics';
-import { createStylesHook } from '../theme/theme';
+import { createStylesHook, useTheme } from '../theme/theme';
 import { Button, type ButtonProps } from './Button';
 import { Icon } from './Icon';
 import { PosterFan } from './poster/PosterFan';
 import { Text } from './Text';
 import { Title } from './Title';
+
+const POSTER_WIDTH = 96;
 
 export interface EmptyStateProps {
   title: string;
@@ -18,9 +21,10 @@ export interface EmptyStateProps {
 
 export function EmptyState({ title, message, action, artwork }: EmptyStateProps) {
   const styles = useStyles();
+  const isCompact = useIsCompactLayout();
   return (
     <View style={styles.container}>
-      {artwork ?? <PosterFan posterWidth={96} />}
+      {!isCompact && (artwork ?? <PosterFan posterWidth={POSTER_WIDTH} />)}
       <View style={styles.text}>
         <Title variant="section" align="center">
           {title}
@@ -43,6 +47,13 @@ interface ErrorStateProps {
 
 export function ErrorState({ title, message, onRetry, isOffline = false }: ErrorStateProps) {
   const styles = useStyles();
+  const { colors } = useTheme();
+  const palette = {
+    background: colors.surface,
+    primary: colors.border,
+    foreground: colors.outline,
+    accent: colors.outline,
+  };
   const icon = isOffline ? 'cloud-off-outline' : 'alert-circle-outline';
   return (
     <EmptyState
@@ -50,8 +61,11 @@ export function ErrorState({ title, message, onRetry, isOffline = false }: Error
       message={message}
       action={{ label: 'Retry', icon: 'refresh', onPress: onRetry }}
       artwork={
-        <View style={styles.badge}>
-          <Icon name={icon} size={32} color="warning" />
+        <View>
+          <PosterFan posterWidth={POSTER_WIDTH} palette={palette} />
+          <View style={styles.badge}>
+            <Icon name={icon} size={26} color="warning" />
+          </View>
         </View>
       }
     />
@@ -64,10 +78,19 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 20,
-    paddingHorizontal: 16,
+    paddingHorizontal: 8,
     paddingVertical: 24,
   },
   text: { maxWidth: 320, gap: 6 },
-  action: { maxWidth: '100%', paddingHorizontal: 24 },
-  badge: { padding: 20, borderRadius: RADII.pill, backgroundColor: colors.warningContainer },
+  action: { minWidth: 160, maxWidth: '100%', paddingHorizontal: 24 },
+  badge: {
+    position: 'absolute',
+    bottom: -12,
+    alignSelf: 'center',
+    padding: 10,
+    borderRadius: RADII.pill,
+    borderWidth: 4,
+    borderColor: colors.background,
+    backgroundColor: colors.warningContainer,
+  },
 }));

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import type { ColorName } from '../theme/colors';
 import { MIN_TARGET_SIZE, RADII, SHADOWS } from '../theme/metrics';
 import { createStylesHook } from '../theme/theme';
@@ -49,6 +51,11 @@ const useStyles = createStylesHook((colors) => ({
     justifyContent: 'center',
     borderRadius: RADII.pill,
   },
-  raised: { backgroundColor: colors.surface, boxShadow: SHADOWS.card },
+  raised: {
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    boxShadow: SHADOWS.card,
+  },
   disabled: { opacity: 0.35 },
 }));

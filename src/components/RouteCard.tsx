@@ -1,17 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode,useMemo } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Route } from '../api/types';
 import { useLocalNow } from '../hooks/useNow';
 import { formatDate } from '../lib/dates';
-import { formatCount, formatDuration } from '../lib/format';
+import { formatCount, formatDuration, preventWrapping } from '../lib/format';
 import { getRouteChanges } from '../lib/routeSchedule';
 import { Card } from './Card';
-import { Poster } from './poster/Poster';
+import { Poster, POSTER_ASPECT_RATIO } from './poster/Poster';
+import { SkeletonBlock } from './Skeleton';
 import { Tag, TagGroup } from './Tag';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+const POSTER_WIDTH = 58;
 
 interface RouteCardProps {
   route: Route;
@@ -40,18 +43,18 @@ export function RouteCard({ route, action }: RouteCardProps) {
           navigation.navigate('Route', { routeId: route.id });
         }}
       >
-        <View style={styles.heading}>
-          <Text variant="section" numberOfLines={2}>
+        <View>
+          <Text variant="section" numberOfLines={2} style={styles.name}>
             {route.name}
           </Text>
-          <Text variant="meta">{figures.join(' · ')}</Text>
+          <Text variant="meta">{figures.map(preventWrapping).join(' · ')}</Text>
         </View>
         <View style={styles.posters}>
           {route.exhibitions.map((exhibition) => (
             <Poster
               key={exhibition.id}
               exhibition={exhibition}
-              width={58}
+              width={POSTER_WIDTH}
               isMuted={!exhibition.published}
             />
           ))}
@@ -69,9 +72,27 @@ export function RouteCard({ route, action }: RouteCardProps) {
   );
 }
 
+export function RouteCardSkeleton() {
+  return (
+    <Card style={styles.content}>
+      <SkeletonBlock width="55%" height={20} />
+      <SkeletonBlock width="70%" height={12} />
+      <View style={styles.posters}>
+        {[0, 1, 2].map((index) => (
+          <SkeletonBlock
+            key={index}
+            width={POSTER_WIDTH}
+            height={POSTER_WIDTH / POSTER_ASPECT_RATIO}
+          />
+        ))}
+      </View>
+    </Card>
+  );
+}
+
 const styles = StyleSheet.create({
   content: { gap: 12, padding: 16 },
-  heading: { marginRight: 36 },
+  name: { marginRight: 32 },
   posters: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  action: { position: 'absolute', top: 12, right: 6 },
+  action: { position: 'absolute', top: 7, right: 6 },
 });

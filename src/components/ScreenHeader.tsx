@@ -13,14 +13,17 @@ interface ScreenHeaderProps {
   actions?: ReactNode;
 }
 
+/** It does not scroll, so its text grows little: large text needs the height for the content. */
 export function ScreenHeader({ title, subtitle, hasBackButton, actions }: ScreenHeaderProps) {
   return (
     <View style={styles.header}>
       {hasBackButton && <BackButton />}
       <View style={styles.text}>
-        <Title numberOfLines={2}>{title}</Title>
+        <Title numberOfLines={2} maxFontSizeMultiplier={1.15}>
+          {title}
+        </Title>
         {subtitle !== undefined && (
-          <Text variant="meta" maxFontSizeMultiplier={1.4}>
+          <Text variant="meta" maxFontSizeMultiplier={1.25}>
             {subtitle}
           </Text>
         )}

@@ -1,4 +1,4 @@
-import { ScrollView, type ScrollViewProps,StyleSheet } from 'react-native';
+import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
 
 import { SCREEN_MARGIN } from '../theme/metrics';
 
@@ -10,7 +10,7 @@ interface ScreenScrollViewProps extends ScrollViewProps {
 
 /** Scrolling content inside the screen's margins. */
 export function ScreenScrollView({
-  paddingBottom = 12,
+  paddingBottom = 20,
   contentContainerStyle,
   ...props
 }: ScreenScrollViewProps) {

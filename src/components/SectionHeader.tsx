@@ -16,7 +16,11 @@ export function SectionHeader({ title, meta, action }: SectionHeaderProps) {
       <Text role="heading" variant="section" style={styles.title}>
         {title}
       </Text>
-      {meta !== undefined && <Text variant="meta">{meta}</Text>}
+      {meta !== undefined && (
+        <Text variant="meta" maxFontSizeMultiplier={1.5}>
+          {meta}
+        </Text>
+      )}
       {action}
     </View>
   );
@@ -35,5 +39,5 @@ const styles = StyleSheet.create({
     marginBottom: 2,
     paddingHorizontal: 2,
   },
-  title: { flexShrink: 1 },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 140, marginVertical: 4 },
 });

@@ -1,4 +1,4 @@
-import { type ReactNode,useEffect } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { type DimensionValue, type StyleProp, View, type ViewStyle } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -44,6 +44,16 @@ export function SkeletonBlock({ borderRadius = RADII.small, ...size }: SkeletonB
   return <View style={[styles.block, size, { borderRadius }]} />;
 }
 
+/** In the layout of `SectionHeader`. */
+export function SkeletonHeading() {
+  const styles = useStyles();
+  return (
+    <View style={styles.heading}>
+      <SkeletonBlock width="50%" height={20} />
+    </View>
+  );
+}
+
 /** A loading list, in the layout of `ExhibitionRow`. */
 export function SkeletonRows({ rowCount = 4 }: { rowCount?: number }) {
   const styles = useStyles();
@@ -68,5 +78,6 @@ export function SkeletonRows({ rowCount = 4 }: { rowCount?: number }) {
 const useStyles = createStylesHook((colors) => ({
   block: { backgroundColor: colors.border },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 12 },
+  heading: { marginTop: 24, marginBottom: 14 },
   lines: { flex: 1, gap: 8 },
 }));

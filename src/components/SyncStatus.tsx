@@ -3,7 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { formatCount } from '../lib/format';
 import { selectIsOffline } from '../store/connectivity/connectivitySlice';
 import { useAppSelector } from '../store/hooks';
-import { selectPendingWriteCount, selectRefreshError } from '../store/userData/selectors';
+import {
+  selectLoadStatus,
+  selectPendingWriteCount,
+  selectRefreshError,
+} from '../store/userData/selectors';
 import { SCREEN_MARGIN } from '../theme/metrics';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -11,7 +15,10 @@ import { Text } from './Text';
 /** A quiet line under a tab's header, shown only while the user's data is not in sync. */
 export function SyncStatus() {
   const isOffline = useAppSelector(selectIsOffline);
-  const hasRefreshError = useAppSelector((state) => selectRefreshError(state) !== null);
+  // A failed first load has an error state of its own.
+  const hasRefreshError = useAppSelector(
+    (state) => selectRefreshError(state) !== null && selectLoadStatus(state) !== 'failed',
+  );
   const isOutOfSync = isOffline || hasRefreshError;
   const pendingWriteCount = useAppSelector((state) =>
     isOutOfSync ? selectPendingWriteCount(state) : 0,

@@ -28,6 +28,6 @@ export function TagGroup({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
+  group: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
   tag: { maxWidth: '100%', paddingHorizontal: 9, paddingVertical: 4, borderRadius: RADII.small },
 });

@@ -2,7 +2,12 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 
 import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/theme';
-import { TEXT_STYLES, type TextVariant } from '../theme/typography';
+import {
+  MAX_FONT_SCALE,
+  TEXT_STYLES,
+  type TextVariant,
+  VARIANT_MAX_FONT_SCALES,
+} from '../theme/typography';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -15,7 +20,7 @@ export function Text({ variant = 'body', color, align, style, ...props }: TextPr
   const defaultColor = variant === 'meta' ? 'textMuted' : 'text';
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={VARIANT_MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       lineBreakStrategyIOS="hangul-word"
       style={[
         TEXT_STYLES[variant],

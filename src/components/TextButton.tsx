@@ -19,7 +19,7 @@ export function TextButton({
 }: TextButtonProps) {
   return (
     <Touchable style={[styles.button, style]} {...props}>
-      <Text variant={variant} color={color}>
+      <Text variant={variant} color={color} maxFontSizeMultiplier={1.5}>
         {label}
       </Text>
     </Touchable>

@@ -1,3 +1,4 @@
+import { VARIANT_MAX_FONT_SCALES } from '../theme/typography';
 import { Text, type TextProps } from './Text';
 
 interface TitleProps extends Omit<TextProps, 'children' | 'variant'> {
@@ -9,8 +10,8 @@ const TRAILING_PUNCTUATION = /[.!?…:;,)\]"'”’。！？]$/;
 
 /** A heading that ends in the brand's colored period, unless it already ends in punctuation. */
 export function Title({ children, variant = 'title', ...props }: TitleProps) {
-  // A heading is already large: beyond this multiplier single words break on a narrow phone.
-  const textProps = { variant, maxFontSizeMultiplier: variant === 'section' ? 2 : 1.4 };
+  const { maxFontSizeMultiplier = VARIANT_MAX_FONT_SCALES[variant] } = props;
+  const textProps = { variant, maxFontSizeMultiplier };
   return (
     <Text role="heading" aria-label={children} {...textProps} {...props}>
       {children}

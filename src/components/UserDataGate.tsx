@@ -7,15 +7,20 @@ import { syncUserData } from '../store/userData/syncThunks';
 import { ErrorState } from './EmptyState';
 import { SkeletonRows } from './Skeleton';
 
+interface UserDataGateProps {
+  skeleton?: ReactNode;
+  children: ReactNode;
+}
+
 /** Renders `children` once the user's data has loaded, and the loading or error state before. */
-export function UserDataGate({ children }: { children: ReactNode }) {
+export function UserDataGate({ skeleton = <SkeletonRows />, children }: UserDataGateProps) {
   const dispatch = useAppDispatch();
   const loadStatus = useAppSelector(selectLoadStatus);
   const refreshError = useAppSelector(selectRefreshError);
   const isOffline = useAppSelector(selectIsOffline);
 
   if (loadStatus === 'loading') {
-    return <SkeletonRows />;
+    return skeleton;
   }
   if (loadStatus === 'failed') {
     return (

@@ -1,6 +1,11 @@
 import type { Hours } from '@hallway/core';
 
 /** "1 stop", "4 stops" */
+/** Replaces spaces with no-break spaces, so that a line wraps around `text` and not inside it. */
+export function preventWrapping(text: string): string {
+  return text.replaceAll(' ', '\u00a0');
+}
+
 export function formatCount(count: number, noun: string): string {
   return `${String(count)} ${noun}${count === 1 ? '' : 's'}`;
 }

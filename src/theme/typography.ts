@@ -22,3 +22,13 @@ export const TEXT_STYLES = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TEXT_STYLES;
+
+export const MAX_FONT_SCALE = 2;
+
+/** Headings start large and grow less, as the system's do. A tag must stay on one line. */
+export const VARIANT_MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.4,
+  title: 1.4,
+  section: 1.6,
+  tag: 1.6,
+};

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { Exhibition, FollowTarget } from '../../api/types';
 import { useLocalNow, useNow } from '../../hooks/useNow';
 import { formatShortDate, getLocalDateTime } from '../../lib/dates';
-import { formatArtistNames } from '../../lib/format';
+import { formatArtistNames, preventWrapping } from '../../lib/format';
 import { getEndingTag, getStatusTag } from '../../lib/statusTags';
 import { Card, CardList } from '../Card';
 import { ExhibitionRow } from '../exhibition/ExhibitionRow';
@@ -12,8 +12,6 @@ import { SectionHeader } from '../SectionHeader';
 import { Tag, TagGroup } from '../Tag';
 import { Text } from '../Text';
 import { useFollowVisit } from './useFollowVisit';
-
-const NO_BREAK_SPACE = '\u00a0';
 
 interface ExhibitionSectionsProps {
   /** The artist or hall whose exhibitions these are. Rendering them marks its follow as seen. */
@@ -82,7 +80,7 @@ function ProgramRow({ exhibition, credit, isUpcoming, isNew }: ProgramRowProps) 
   return (
     <ExhibitionRow
       exhibition={exhibition}
-      subtitle={`${credit} · ${dateText.toLowerCase().replaceAll(' ', NO_BREAK_SPACE)}`}
+      subtitle={`${credit} · ${preventWrapping(dateText.toLowerCase())}`}
       tags={
         <TagGroup>
           {isNew && <Tag label="New" tone="positive" />}

@@ -21,9 +21,9 @@ interface ActionSheetProps {
   onClose: () => void;
 }
 
-function getActionIcon(isSelected: boolean | undefined): IconName {
+function getActionIcon(isSelected: boolean | undefined): IconName | null {
   if (isSelected === undefined) {
-    return 'chevron-right';
+    return null;
   }
   return isSelected ? 'radiobox-marked' : 'radiobox-blank';
 }
@@ -39,7 +39,8 @@ export function ActionSheet({ message, actions, ...sheetProps }: ActionSheetProp
           <DetailRow
             key={index}
             {...rowProps}
-            value={isSelected ? 'Selected' : undefined}
+            accessibilityLabel={isSelected ? `${rowProps.label}, selected` : undefined}
+            actionIconColor={isSelected ? 'primary' : 'outline'}
             actionIcon={getActionIcon(isSelected)}
             onPress={() => {
               closeAndRun(onPress);

@@ -97,7 +97,12 @@ function SheetModal({
           ]}
         >
           <View style={styles.header}>
-            <Title variant="section" numberOfLines={3} style={styles.fill}>
+            <Title
+              variant="section"
+              numberOfLines={3}
+              maxFontSizeMultiplier={1.3}
+              style={styles.fill}
+            >
               {title}
             </Title>
             <IconButton icon="close" label="Close" onPress={onClose} />
@@ -149,5 +154,5 @@ const useStyles = createStylesHook((colors) => ({
     paddingTop: SCREEN_MARGIN,
     paddingBottom: 10,
   },
-  content: { gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingTop: 2, paddingBottom: 8 },
+  content: { gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingTop: 2, paddingBottom: 14 },
 }));

@@ -51,7 +51,7 @@ export function SignInLayout({ title, action, onBack, children }: SignInLayoutPr
         onContentSizeChange={scrollToField}
         contentContainerStyle={styles.content}
       >
-        <PosterFan posterWidth={128} />
+        <PosterFan posterWidth={116} />
         <View style={styles.heading}>
           <Text variant="meta" color="primary" numberOfLines={2}>
             {overline}
@@ -71,7 +71,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     paddingHorizontal: SCREEN_MARGIN,
     paddingTop: 10,
+    paddingBottom: 8,
   },
-  content: { gap: 14, paddingTop: 18 },
-  heading: { marginTop: 6, marginBottom: -6 },
+  content: { gap: 14, paddingTop: 10 },
+  heading: { marginTop: 12, marginBottom: -6 },
 });

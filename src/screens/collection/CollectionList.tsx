@@ -1,3 +1,4 @@
+import { type ReactNode } from 'react';
 import { FlatList, type FlatListProps, StyleSheet } from 'react-native';
 
 import { EmptyState, type EmptyStateProps } from '../../components/EmptyState';
@@ -11,10 +12,16 @@ interface CollectionListProps<Item> extends Pick<
   'data' | 'keyExtractor' | 'renderItem'
 > {
   gap?: number;
+  skeleton?: ReactNode;
   emptyState: EmptyStateProps;
 }
 
-export function CollectionList<Item>({ gap, emptyState, ...props }: CollectionListProps<Item>) {
+export function CollectionList<Item>({
+  gap,
+  skeleton,
+  emptyState,
+  ...props
+}: CollectionListProps<Item>) {
   const paddingBottom = useTabBarPadding();
   return (
     <FlatList
@@ -22,7 +29,7 @@ export function CollectionList<Item>({ gap, emptyState, ...props }: CollectionLi
       contentContainerStyle={[styles.content, { gap, paddingBottom }]}
       refreshControl={<SyncRefreshControl />}
       ListEmptyComponent={
-        <UserDataGate>
+        <UserDataGate skeleton={skeleton}>
           <EmptyState {...emptyState} />
         </UserDataGate>
       }

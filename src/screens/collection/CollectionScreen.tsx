@@ -12,12 +12,13 @@ import { formatCount } from '../../lib/format';
 import type { TabScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsSignedIn } from '../../store/session/sessionSlice';
-import { selectFollows, selectRoutes } from '../../store/userData/selectors';
+import { selectFollows, selectLoadStatus, selectRoutes } from '../../store/userData/selectors';
 import { SCREEN_MARGIN } from '../../theme/metrics';
 import { FollowList } from './FollowList';
 import { RouteList } from './RouteList';
 
 const TITLE = 'My collection';
+const SUBTITLE_WITHOUT_COUNTS = 'routes · artists · halls';
 
 export function CollectionScreen(props: TabScreenProps<'Collection'>) {
   const isSignedIn = useAppSelector(selectIsSignedIn);
@@ -27,7 +28,7 @@ export function CollectionScreen(props: TabScreenProps<'Collection'>) {
 function GuestCollection() {
   return (
     <>
-      <ScreenHeader title={TITLE} subtitle="routes · artists · halls" />
+      <ScreenHeader title={TITLE} subtitle={SUBTITLE_WITHOUT_COUNTS} />
       <ScreenScrollView paddingBottom={useTabBarPadding()}>
         <GuestPrompt
           title="Keep what you love"
@@ -44,6 +45,7 @@ function hasNewExhibitions(follows: Follow[]): boolean {
 
 function UserCollection({ navigation, route }: TabScreenProps<'Collection'>) {
   const segment = route.params?.segment ?? 'routes';
+  const isLoaded = useAppSelector(selectLoadStatus) === 'loaded';
   const routeCount = useAppSelector((state) => selectRoutes(state).length);
   const follows = useAppSelector(selectFollows);
   const artists = follows.filter(({ targetType }) => targetType === 'artist');
@@ -55,7 +57,10 @@ function UserCollection({ navigation, route }: TabScreenProps<'Collection'>) {
   ];
   return (
     <>
-      <ScreenHeader title={TITLE} subtitle={counts.join(' · ')} />
+      <ScreenHeader
+        title={TITLE}
+        subtitle={isLoaded ? counts.join(' · ') : SUBTITLE_WITHOUT_COUNTS}
+      />
       <SyncStatus />
       <View style={styles.segments}>
         <SegmentedControl

@@ -8,9 +8,11 @@ import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
 import { Touchable } from '../../components/Touchable';
 import { useFollowToggle } from '../../hooks/useFollowToggle';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 
 export function FollowRow({ follow }: { follow: Follow }) {
   const navigation = useNavigation();
+  const isCompact = useIsCompactLayout();
   const { targetType, targetId, name, region } = follow;
   const { toggleFollowing } = useFollowToggle(follow);
 
@@ -23,10 +25,10 @@ export function FollowRow({ follow }: { follow: Follow }) {
   };
 
   return (
-    <View style={styles.row}>
-      <Touchable onPress={openTarget} style={styles.target}>
+    <View style={isCompact ? undefined : styles.row}>
+      <Touchable onPress={openTarget} style={[styles.target, !isCompact && styles.fill]}>
         <Avatar name={name} icon={targetType === 'hall' ? 'bank-outline' : undefined} />
-        <View style={styles.text}>
+        <View style={styles.fill}>
           <TagGroup>
             <Text variant="rowTitle" numberOfLines={2}>
               {name}
@@ -41,6 +43,7 @@ export function FollowRow({ follow }: { follow: Follow }) {
         color="textMuted"
         aria-label={`Unfollow ${name}`}
         onPress={toggleFollowing}
+        style={isCompact && styles.stackedButton}
       />
     </View>
   );
@@ -48,6 +51,7 @@ export function FollowRow({ follow }: { follow: Follow }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: 16 },
-  target: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, padding: 12 },
-  text: { flex: 1 },
+  target: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 12 },
+  fill: { flex: 1 },
+  stackedButton: { alignSelf: 'flex-end', marginTop: -12, marginRight: 16 },
 });

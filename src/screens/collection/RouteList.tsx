@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { RouteCard } from '../../components/RouteCard';
+import { RouteCard, RouteCardSkeleton } from '../../components/RouteCard';
+import { Skeleton } from '../../components/Skeleton';
 import { useLocalNow } from '../../hooks/useNow';
 import { useAppSelector } from '../../store/hooks';
 import { selectRoutes } from '../../store/userData/selectors';
@@ -8,13 +9,22 @@ import { CollectionList } from './CollectionList';
 import { RouteMenu } from './RouteMenu';
 import { sortRoutes } from './sortRoutes';
 
+const CARD_GAP = 12;
+
 export function RouteList() {
   const navigation = useNavigation();
   const routes = sortRoutes(useAppSelector(selectRoutes), useLocalNow().date);
   return (
     <CollectionList
       data={routes}
-      gap={12}
+      gap={CARD_GAP}
+      skeleton={
+        <Skeleton style={{ gap: CARD_GAP }}>
+          <RouteCardSkeleton />
+          <RouteCardSkeleton />
+          <RouteCardSkeleton />
+        </Skeleton>
+      }
       keyExtractor={(route) => route.id}
       renderItem={({ item }) => <RouteCard route={item} action={<RouteMenu route={item} />} />}
       emptyState={{

@@ -6,6 +6,7 @@ import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { SkeletonHeading, SkeletonRows } from '../../components/Skeleton';
 import { SyncRefreshControl } from '../../components/SyncRefreshControl';
 import { SyncStatus } from '../../components/SyncStatus';
 import { UserDataGate } from '../../components/UserDataGate';
@@ -19,6 +20,7 @@ import { recordHomeVisit } from '../../store/userData/syncThunks';
 import { DistrictsSection, OnNowSection } from './DiscoverySections';
 import { FeedSection } from './FeedSection';
 import { getGreeting } from './homeSections';
+import { PosterStripSkeleton } from './PosterStrip';
 import { NextRouteSection, WalkSection } from './RouteSections';
 import { SavedSections } from './SavedSections';
 import { useDiscovery } from './useDiscovery';
@@ -59,7 +61,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
         paddingBottom={useTabBarPadding()}
         refreshControl={<SyncRefreshControl onRefresh={discovery.refetchDiscovery} />}
       >
-        <UserDataGate>
+        <UserDataGate skeleton={<HomeSkeleton />}>
           <WalkSection />
           {!hasPersonalContent && <OnNowSection discovery={discovery} />}
           <FeedSection />
@@ -70,5 +72,16 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
         </UserDataGate>
       </ScreenScrollView>
     </Screen>
+  );
+}
+
+function HomeSkeleton() {
+  return (
+    <>
+      <SkeletonHeading />
+      <PosterStripSkeleton />
+      <SkeletonHeading />
+      <SkeletonRows rowCount={2} />
+    </>
   );
 }

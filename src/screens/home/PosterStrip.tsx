@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList, useWindowDimensions, View } from 'react-native';
 
 import type { Exhibition } from '../../api/types';
 import { Poster, POSTER_ASPECT_RATIO } from '../../components/poster/Poster';
@@ -20,6 +20,8 @@ export interface PosterStripItem {
 }
 
 const POSTER_WIDTH = 148;
+/** A card widens with the text size, so that its title and tag keep whole words. */
+const MAX_POSTER_SCALE = 1.5;
 
 export function PosterStrip({ items }: { items: PosterStripItem[] }) {
   const styles = useStyles();
@@ -55,17 +57,18 @@ const PosterCard = memo(function PosterCard({
 }: PosterCardProps) {
   const styles = useStyles();
   const navigation = useNavigation();
+  const width = POSTER_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_POSTER_SCALE);
   return (
     <Touchable
       aria-label={[exhibition.title, subtitle, tagLabel, isUnread && 'unread']
         .filter(Boolean)
         .join(', ')}
-      style={styles.card}
+      style={{ width }}
       onPress={() => {
         navigation.navigate('Exhibition', { exhibitionId: exhibition.id });
       }}
     >
-      <Poster exhibition={exhibition} width={POSTER_WIDTH} borderRadius={RADII.medium} />
+      <Poster exhibition={exhibition} width={width} borderRadius={RADII.medium} />
       {tagLabel !== undefined && (
         <View style={styles.tag}>
           <Tag label={tagLabel} tone={tagTone} />
@@ -89,7 +92,7 @@ export function PosterStripSkeleton() {
   return (
     <Skeleton style={[styles.strip, styles.cards, styles.skeleton]}>
       {[0, 1, 2].map((index) => (
-        <View key={index} style={[styles.card, styles.skeletonCard]}>
+        <View key={index} style={styles.skeletonCard}>
           <SkeletonBlock height={POSTER_WIDTH / POSTER_ASPECT_RATIO} borderRadius={RADII.medium} />
           <SkeletonBlock width="80%" height={16} />
           <SkeletonBlock width="55%" height={12} />
@@ -102,11 +105,10 @@ export function PosterStripSkeleton() {
 const useStyles = createStylesHook((colors) => ({
   strip: { flexGrow: 0, marginHorizontal: -SCREEN_MARGIN },
   cards: { gap: 12, paddingHorizontal: SCREEN_MARGIN },
-  card: { width: POSTER_WIDTH },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 6, marginTop: 8 },
   title: { flex: 1 },
   tag: { position: 'absolute', top: 8, left: 8, right: 8, alignItems: 'flex-start' },
   unreadDot: { width: 8, height: 8, borderRadius: RADII.pill, backgroundColor: colors.primary },
   skeleton: { flexDirection: 'row', overflow: 'hidden' },
-  skeletonCard: { gap: 8 },
+  skeletonCard: { width: POSTER_WIDTH, gap: 8 },
 }));

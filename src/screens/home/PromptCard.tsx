@@ -4,6 +4,7 @@ import { Card } from '../../components/Card';
 import { Icon, type IconName } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { RADII } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/theme';
 
@@ -17,12 +18,15 @@ interface PromptCardProps {
 /** One sentence and the action that follows from it. */
 export function PromptCard({ icon, message, actionLabel, onPress }: PromptCardProps) {
   const styles = useStyles();
+  const isCompact = useIsCompactLayout();
   return (
     <Card>
       <Touchable onPress={onPress} style={styles.content}>
-        <View style={styles.badge}>
-          <Icon name={icon} size={24} color="onPrimaryContainer" />
-        </View>
+        {!isCompact && (
+          <View style={styles.badge}>
+            <Icon name={icon} size={24} color="onPrimaryContainer" />
+          </View>
+        )}
         <View style={styles.text}>
           <Text color="textSecondary">{message}</Text>
           <Text variant="bodyStrong" color="primary">

@@ -48,7 +48,7 @@ export function FullListSheet({ sheetRef, onClose, search, summary }: FullListSh
       closeOnPressBack
       openDuration={isMotionReduced ? 0 : DURATIONS_MS.standard}
       closeDuration={isMotionReduced ? 0 : DURATIONS_MS.fast}
-      customStyles={styles}
+      customStyles={{ ...styles, container: [styles.container, { maxHeight: height }] }}
       customModalProps={{
         statusBarTranslucent: true,
         navigationBarTranslucent: true,

@@ -64,20 +64,21 @@ const NearbyRow = memo(function NearbyRow({
         exhibition={exhibition}
         date={date}
         onPress={() => runNavigation(openExhibition)}
-        trailing={
-          <View style={styles.trailing}>
+        subtitle={
+          <>
             {distanceMeters <= SAME_CITY_METERS && (
-              <Text
-                variant="tag"
-                color="primary"
-                maxFontSizeMultiplier={1.3}
-                style={styles.distance}
-              >
-                {formatDistance(distanceMeters)}
-              </Text>
+              <>
+                <Text variant="meta" color="primary">
+                  {formatDistance(distanceMeters)}
+                </Text>
+                {' · '}
+              </>
             )}
-            <SaveButton exhibition={exhibition} onPress={isSignedIn ? undefined : runNavigation} />
-          </View>
+            {exhibition.hall.name}
+          </>
+        }
+        trailing={
+          <SaveButton exhibition={exhibition} onPress={isSignedIn ? undefined : runNavigation} />
         }
       />
     </View>
@@ -85,7 +86,5 @@ const NearbyRow = memo(function NearbyRow({
 });
 
 const styles = StyleSheet.create({
-  row: { paddingLeft: 6 },
-  trailing: { alignItems: 'flex-end', marginLeft: 6 },
-  distance: { marginTop: 10, marginRight: 12, marginBottom: -4 },
+  row: { paddingHorizontal: 6 },
 });

@@ -13,6 +13,8 @@ import { RouteMap, type RouteMapContent } from './RouteMap';
 
 const HEADER_MARGIN = 10;
 const MIN_MAP_HEIGHT = 110;
+/** In points of unscaled text. On a shorter screen, the panel starts at its full height. */
+const MIN_SPLIT_HEIGHT = 380;
 /** The panel's height when the map is enlarged: its heading and its buttons. */
 const SMALL_PANEL_HEIGHT = 230;
 
@@ -39,7 +41,8 @@ export function MapPanelLayout({
   const { height, fontScale } = useWindowDimensions();
   const headerTop = useSafeAreaInsets().top + HEADER_MARGIN;
   const headerBottom = headerTop + MIN_TARGET_SIZE;
-  const [panelSize, setPanelSize] = useState<PanelSize>('default');
+  const [chosenSize, setPanelSize] = useState<PanelSize>();
+  const panelSize = chosenSize ?? (height / fontScale < MIN_SPLIT_HEIGHT ? 'large' : 'default');
 
   const getPanelTop = (panelHeight: number) =>
     Math.max(height - panelHeight * fontScale, headerBottom + MIN_MAP_HEIGHT);
@@ -60,7 +63,7 @@ export function MapPanelLayout({
       <PanelHandle panelSize={panelSize} onChange={setPanelSize} />
       <View style={styles.panel}>
         <ScreenScrollView>{children}</ScreenScrollView>
-        <ActionBar>{actions}</ActionBar>
+        <ActionBar color="surface">{actions}</ActionBar>
       </View>
     </Screen>
   );

@@ -7,8 +7,12 @@ export function Totals({ totals }: { totals: { label: string; value: string }[] 
     <View style={styles.totals}>
       {totals.map(({ label, value }) => (
         <View key={label} accessible style={styles.total}>
-          <Text variant="section">{value}</Text>
-          <Text variant="meta">{label}</Text>
+          <Text variant="section" maxFontSizeMultiplier={1.3}>
+            {value}
+          </Text>
+          <Text variant="meta" maxFontSizeMultiplier={1.3}>
+            {label}
+          </Text>
         </View>
       ))}
     </View>

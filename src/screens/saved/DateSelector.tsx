@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
 import { useDateTimePicker } from '../../hooks/useDateTimePicker';
-import { SCREEN_MARGIN } from '../../theme/metrics';
-import { DateStrip, type DateStripProps } from './DateStrip';
+import { RADII, SCREEN_MARGIN } from '../../theme/metrics';
+import { CELL_GAP, DateStrip, type DateStripProps } from './DateStrip';
 
 /** The strip of upcoming dates, and a picker for any other. */
 export function DateSelector(props: DateStripProps) {
@@ -16,7 +16,13 @@ export function DateSelector(props: DateStripProps) {
   return (
     <View style={styles.selector}>
       <DateStrip {...props} />
-      <IconButton icon="calendar-blank-outline" label="Pick a date" onPress={openPicker} />
+      <IconButton
+        icon="calendar-blank-outline"
+        label="Pick a date"
+        color="primary"
+        onPress={openPicker}
+        style={styles.pickerButton}
+      />
       {picker}
     </View>
   );
@@ -25,9 +31,9 @@ export function DateSelector(props: DateStripProps) {
 const styles = StyleSheet.create({
   selector: {
     flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
+    gap: CELL_GAP,
     paddingHorizontal: SCREEN_MARGIN,
-    paddingBottom: 6,
+    paddingBottom: 8,
   },
+  pickerButton: { height: 'auto', borderRadius: RADII.medium },
 });

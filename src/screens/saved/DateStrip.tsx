@@ -10,8 +10,8 @@ import { RADII } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/theme';
 
 const DAY_COUNT = 14;
-const CELL_WIDTH = 50;
-const CELL_GAP = 6;
+const MIN_CELL_WIDTH = 50;
+export const CELL_GAP = 6;
 const MAX_FONT_SCALE = 1.2;
 
 export interface DateStripProps {
@@ -23,7 +23,7 @@ export interface DateStripProps {
 /** The next two weeks, followed by `selectedDate` when that is later. */
 export function DateStrip({ today, selectedDate, onSelect }: DateStripProps) {
   const styles = useStyles();
-  const [width, setWidth] = useState<number>();
+  const [width, setWidth] = useState(MIN_CELL_WIDTH);
   const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
   const upcomingDates = useMemo(
@@ -33,14 +33,14 @@ export function DateStrip({ today, selectedDate, onSelect }: DateStripProps) {
   const dates = [...new Set([...upcomingDates, selectedDate])];
   const selectedIndex = dates.indexOf(selectedDate);
 
+  // A whole number of cells fills the strip, and scrolling snaps to them, so none is cut off.
+  const visibleCount = Math.max(1, Math.floor((width + CELL_GAP) / (MIN_CELL_WIDTH + CELL_GAP)));
+  const cellInterval = (width + CELL_GAP) / visibleCount;
+
   useEffect(() => {
-    if (width === undefined) {
-      return;
-    }
-    const cellCenter = selectedIndex * (CELL_WIDTH + CELL_GAP) + CELL_WIDTH / 2;
-    const x = Math.max(0, cellCenter - width / 2);
+    const x = Math.max(0, selectedIndex - Math.floor(visibleCount / 2)) * cellInterval;
     scrollViewRef.current?.scrollTo({ x, animated: !isMotionReduced });
-  }, [selectedIndex, width, isMotionReduced]);
+  }, [selectedIndex, visibleCount, cellInterval, isMotionReduced]);
 
   return (
     <ScrollView
@@ -48,6 +48,8 @@ export function DateStrip({ today, selectedDate, onSelect }: DateStripProps) {
       horizontal
       role="radiogroup"
       aria-label="Date"
+      snapToInterval={cellInterval}
+      decelerationRate="fast"
       showsHorizontalScrollIndicator={false}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       style={styles.strip}
@@ -57,6 +59,7 @@ export function DateStrip({ today, selectedDate, onSelect }: DateStripProps) {
         <DateCell
           key={date}
           date={date}
+          width={Math.max(MIN_CELL_WIDTH, cellInterval - CELL_GAP)}
           isToday={date === today}
           isSelected={date === selectedDate}
           onSelect={onSelect}
@@ -68,11 +71,18 @@ export function DateStrip({ today, selectedDate, onSelect }: DateStripProps) {
 
 interface DateCellProps extends Pick<DateStripProps, 'onSelect'> {
   date: string;
+  width: number;
   isToday: boolean;
   isSelected: boolean;
 }
 
-const DateCell = memo(function DateCell({ date, isToday, isSelected, onSelect }: DateCellProps) {
+const DateCell = memo(function DateCell({
+  date,
+  width,
+  isToday,
+  isSelected,
+  onSelect,
+}: DateCellProps) {
   const styles = useStyles();
   const color = isSelected ? 'onPrimary' : 'text';
   return (
@@ -81,7 +91,7 @@ const DateCell = memo(function DateCell({ date, isToday, isSelected, onSelect }:
       aria-checked={isSelected}
       aria-label={`${isToday ? 'Today, ' : ''}${formatDate(date, 'long')}`}
       onPress={() => onSelect(date)}
-      style={[styles.cell, isSelected && styles.selectedCell]}
+      style={[styles.cell, { width }, isSelected && styles.selectedCell]}
     >
       <Text variant="meta" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {isToday ? 'today' : formatDate(date, 'weekday').toLowerCase()}
@@ -97,7 +107,6 @@ const useStyles = createStylesHook((colors) => ({
   strip: { flex: 1, borderRadius: RADII.medium },
   content: { gap: CELL_GAP },
   cell: {
-    width: CELL_WIDTH,
     alignItems: 'center',
     paddingTop: 8,
     paddingBottom: 6,

@@ -13,7 +13,8 @@ import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SectionHeader } from '../../components/SectionHeader';
 import { TextButton } from '../../components/TextButton';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
-import { rankDistricts } from '../../lib/districts';
+import { findTimeZoneCityCenter, rankDistricts } from '../../lib/districts';
+import { useServices } from '../../services/services';
 import { selectRecentlyViewedExhibitions } from '../../store/catalog/selectors';
 import { selectIsOffline } from '../../store/connectivity/connectivitySlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -95,10 +96,15 @@ function RecentSearches({ queries, onSelect }: RecentSearchesProps) {
 
 function DistrictSection({ origin }: { origin: Coordinates | null }) {
   const navigation = useNavigation();
+  const { clock } = useServices();
   const { data: districts = [] } = useGetDistrictsQuery({});
   if (districts.length === 0) {
     return null;
   }
+  const cities = rankDistricts(
+    districts,
+    origin ?? findTimeZoneCityCenter(districts, clock.getTimeZone()),
+  );
   const openDistrict = ({ id }: DistrictWithCount) =>
     navigation.dispatch(
       StackActions.popTo('Tabs', { screen: 'Nearby', params: { districtId: id } }),
@@ -106,10 +112,7 @@ function DistrictSection({ origin }: { origin: Coordinates | null }) {
   return (
     <>
       <SectionHeader title="Browse by district" meta="open today" />
-      <DistrictChips
-        cities={rankDistricts(districts, origin).slice(0, MAX_CITY_COUNT)}
-        onSelect={openDistrict}
-      />
+      <DistrictChips cities={cities.slice(0, MAX_CITY_COUNT)} onSelect={openDistrict} />
     </>
   );
 }

@@ -37,5 +37,5 @@ export function SaveNotice({ error, isNew }: { error: ApiError | null; isNew: bo
 }
 
 const styles = StyleSheet.create({
-  notice: { marginHorizontal: SCREEN_MARGIN, marginTop: 8 },
+  notice: { marginHorizontal: SCREEN_MARGIN, marginTop: 8, marginBottom: 10 },
 });

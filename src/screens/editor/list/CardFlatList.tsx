@@ -1,4 +1,4 @@
-import { type ReactElement,useEffect, useRef } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { FlatList, type FlatListProps, StyleSheet } from 'react-native';
 
 import { CardListItem } from '../../../components/Card';
@@ -42,5 +42,5 @@ export function CardFlatList<Item>({
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 12 },
+  content: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 20 },
 });

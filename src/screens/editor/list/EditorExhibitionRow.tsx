@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { EditorExhibition } from '../../../api/types';
-import { ExhibitionSummary } from '../../../components/exhibition/ExhibitionRow';
+import { ExhibitionSummary, RowAccessory } from '../../../components/exhibition/ExhibitionRow';
 import { IconButton } from '../../../components/IconButton';
 import { Tag, TagGroup } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
@@ -40,6 +40,7 @@ export const EditorExhibitionRow = memo(function EditorExhibitionRow({
           exhibition={exhibition}
           subtitle={exhibition.hall.name}
           isMuted={exhibition.availability.status === 'ended'}
+          hasAccessory
           tags={
             <TagGroup>
               <Tag {...getStatusTag(exhibition)} />
@@ -50,13 +51,16 @@ export const EditorExhibitionRow = memo(function EditorExhibitionRow({
           }
         />
       </Touchable>
-      <IconButton
-        variant="plain"
-        icon="content-copy"
-        label={`Duplicate ${exhibition.title}`}
-        style={styles.duplicate}
-        onPress={() => navigation.navigate('ExhibitionForm', { sourceExhibitionId: exhibition.id })}
-      />
+      <RowAccessory>
+        <IconButton
+          variant="plain"
+          icon="content-copy"
+          label={`Duplicate ${exhibition.title}`}
+          onPress={() =>
+            navigation.navigate('ExhibitionForm', { sourceExhibitionId: exhibition.id })
+          }
+        />
+      </RowAccessory>
     </View>
   );
 });
@@ -64,5 +68,4 @@ export const EditorExhibitionRow = memo(function EditorExhibitionRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   target: { flex: 1, flexDirection: 'row' },
-  duplicate: { marginLeft: -12, marginRight: 4 },
 });

@@ -5,6 +5,7 @@ import { Icon } from '../../../components/Icon';
 import { Tag, TagGroup } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 
 export interface RecordRowProps {
   title: string;
@@ -25,10 +26,11 @@ export function RecordRow({
   isSelected,
   ...props
 }: RecordRowProps) {
+  const hasLeading = !useIsCompactLayout() && leading !== undefined;
   return (
     <Touchable aria-checked={isSelected} style={styles.row} {...props}>
-      {leading}
-      <View style={[styles.text, !leading && styles.inset]}>
+      {hasLeading && leading}
+      <View style={[styles.text, !hasLeading && styles.inset]}>
         <TagGroup>
           <Text variant="rowTitle" numberOfLines={2}>
             {title}

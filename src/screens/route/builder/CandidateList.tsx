@@ -104,6 +104,6 @@ function RegionHeader({ region, candidates, selection }: RegionHeaderProps) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 12 },
+  content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 20 },
   action: { alignItems: 'flex-end' },
 });

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Exhibition } from '../../../api/types';
-import { ExhibitionSummary } from '../../../components/exhibition/ExhibitionRow';
+import { ExhibitionSummary, RowAccessory } from '../../../components/exhibition/ExhibitionRow';
 import { StatusTags } from '../../../components/exhibition/StatusTags';
 import { Icon } from '../../../components/Icon';
 import { Tag, TagGroup } from '../../../components/Tag';
@@ -56,18 +56,21 @@ export const CandidateRow = memo(function CandidateRow({
         subtitle={exhibition.hall.name}
         tags={tags}
         isMuted={isDisabled}
+        hasAccessory={!isDisabled}
       />
       {!isDisabled && (
-        <Icon
-          name={isSelected ? 'check-circle' : 'circle-outline'}
-          size={26}
-          color={isSelected ? 'primary' : 'outline'}
-        />
+        <RowAccessory>
+          <Icon
+            name={isSelected ? 'check-circle' : 'circle-outline'}
+            size={26}
+            color={isSelected ? 'primary' : 'outline'}
+          />
+        </RowAccessory>
       )}
     </Touchable>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingRight: 14 },
+  row: { flexDirection: 'row' },
 });

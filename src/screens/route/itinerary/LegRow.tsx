@@ -66,7 +66,7 @@ export function LegRow({ visit, onOpenInMapApp }: LegRowProps) {
       >
         <Icon name="walk" size={17} />
         <View style={[styles.details, styles.fill]}>
-          <Text variant="meta" style={styles.text}>
+          <Text variant="meta" maxFontSizeMultiplier={1.5} style={styles.text}>
             {formatLeg(visit)}
           </Text>
           {waitTag}

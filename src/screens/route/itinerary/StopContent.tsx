@@ -4,6 +4,8 @@ import { Poster } from '../../../components/poster/Poster';
 import { Tag, TagGroup } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
+import { preventWrapping } from '../../../lib/format';
 import type { TimelineEntry } from './timelineEntries';
 
 interface StopContentProps {
@@ -14,6 +16,7 @@ interface StopContentProps {
 
 export function StopContent({ entry, optionLabels, onPress }: StopContentProps) {
   const { exhibition } = entry;
+  const isCompact = useIsCompactLayout();
   const isScheduled = entry.type === 'visit';
   const description = isScheduled
     ? `Stop ${entry.stopNumber}, ${entry.stop.arrive} to ${entry.stop.departureTime}`
@@ -30,7 +33,7 @@ export function StopContent({ entry, optionLabels, onPress }: StopContentProps) 
         </Text>
         <Text variant="meta">
           {exhibition.hall.name}
-          {isScheduled && ` · to\u00a0${entry.stop.departureTime}`}
+          {isScheduled && ` · ${preventWrapping(`to ${entry.stop.departureTime}`)}`}
         </Text>
         {!isScheduled && (
           <Text variant="caption" color="warning">
@@ -47,7 +50,9 @@ export function StopContent({ entry, optionLabels, onPress }: StopContentProps) 
           </View>
         )}
       </View>
-      <Poster exhibition={exhibition} width={40} borderRadius={8} isMuted={!isScheduled} />
+      {!isCompact && (
+        <Poster exhibition={exhibition} width={40} borderRadius={8} isMuted={!isScheduled} />
+      )}
     </Touchable>
   );
 }

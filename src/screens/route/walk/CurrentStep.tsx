@@ -7,6 +7,7 @@ import { Tag, TagGroup } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
 import { Title } from '../../../components/Title';
 import { Touchable } from '../../../components/Touchable';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { formatDistance, formatDuration } from '../../../lib/format';
 import { RADII } from '../../../theme/metrics';
 import { createStylesHook } from '../../../theme/theme';
@@ -30,6 +31,7 @@ export function NextStop({ situation, progress: { leg, hasArrived } }: CurrentSt
   const { walk, nextExhibition, time } = situation;
   const { id, title, hall } = nextExhibition;
   const { width, fontScale } = useWindowDimensions();
+  const hasPoster = !useIsCompactLayout();
   const isCompact = title.length > LONG_TITLE_LENGTH || width / fontScale < NARROW_WIDTH;
   const legText = `${formatDuration(leg.legMinutes)} walk · ${formatDistance(leg.legMeters)}`;
   const optionLabels = getStopOptionLabels(getStopOptions(walk.options.stopOptions, id));
@@ -38,13 +40,11 @@ export function NextStop({ situation, progress: { leg, hasArrived } }: CurrentSt
       onPress={() => navigation.navigate('Exhibition', { exhibitionId: id })}
       style={styles.step}
     >
-      <Poster exhibition={nextExhibition} width={ARTWORK_WIDTH} borderRadius={RADII.medium} />
+      {hasPoster && (
+        <Poster exhibition={nextExhibition} width={ARTWORK_WIDTH} borderRadius={RADII.medium} />
+      )}
       <View style={styles.text}>
-        <Title
-          variant={isCompact ? 'section' : 'title'}
-          maxFontSizeMultiplier={1.4}
-          numberOfLines={3}
-        >
+        <Title variant={isCompact ? 'section' : 'title'} numberOfLines={3}>
           {title}
         </Title>
         <View>
