@@ -24,6 +24,8 @@ export interface DeviceState {
   sharedContents: { title: string; message: string }[];
   clipboardText: string | null;
   colorSchemeOverride: ColorScheme | null;
+  /** The system's text size: 2 is 200%. */
+  fontScale: number;
 }
 
 export const DEFAULT_DEVICE_STATE: DeviceState = {
@@ -40,6 +42,7 @@ export const DEFAULT_DEVICE_STATE: DeviceState = {
   sharedContents: [],
   clipboardText: null,
   colorSchemeOverride: null,
+  fontScale: 1,
 };
 
 export interface DeviceStore {

@@ -42,6 +42,8 @@ export default defineConfig(({ mode }) => ({
   },
   build: {
     emptyOutDir: true,
+    // React Navigation's development checks read component names.
+    minify: mode !== 'development',
     rolldownOptions: {
       moduleTypes,
       input: ['index.html', 'app.html'].map((page) => path.join(import.meta.dirname, page)),

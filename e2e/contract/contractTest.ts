@@ -4,7 +4,7 @@ import { createMemoryApi } from '../../dev/memory-api/memoryApi';
 import { API_PATH } from '../../dev/preview/proxyPaths.mts';
 import { type ApiRequest, createApiClient } from '../../src/api/client';
 import type { Session } from '../../src/api/types';
-import { createUniqueEmail, loadEditorAccount } from '../support/accounts';
+import { createUniqueEmail, loadSeededAccount } from '../support/accounts';
 import type { ApiClient } from '../support/apiClient';
 import { Catalog } from '../support/catalog';
 import { waitForSignInCode } from '../support/inbox';
@@ -53,7 +53,7 @@ export const test = baseTest.extend<Fixtures>({
   serverKind: ['real', { option: true }],
   server: async ({ serverKind }, provide) => {
     if (serverKind === 'real') {
-      const { session } = await loadEditorAccount();
+      const { session } = await loadSeededAccount('editor');
       const baseUrl = `${PREVIEW_URL}${API_PATH}`;
       await provide({ baseUrl, editorToken: session.token, getSignInCode: waitForSignInCode });
       return;

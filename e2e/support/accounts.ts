@@ -7,8 +7,8 @@ import { type ApiClient, createApiClient } from './apiClient';
 import { waitForSignInCode } from './inbox';
 import { CACHE_DIRECTORY } from './settings';
 
-const EDITOR_EMAIL = 'editor@hallway.test';
-const EDITOR_SESSION_PATH = path.join(CACHE_DIRECTORY, 'editor-session.json');
+/** The accounts that the dev server seeds. Only the demo catalog has the visitor's data. */
+type SeededAccountName = 'editor' | 'visitor';
 
 export interface Account {
   session: Session;
@@ -31,17 +31,21 @@ export async function createAccount(email = createUniqueEmail()): Promise<Accoun
   return toAccount(await api.post<Session>('/auth/verify', { email, code }));
 }
 
-export async function loadEditorAccount(): Promise<Account> {
-  return toAccount(JSON.parse(await readFile(EDITOR_SESSION_PATH, 'utf8')) as Session);
+function getSessionPath(name: SeededAccountName): string {
+  return path.join(CACHE_DIRECTORY, `${name}-session.json`);
+}
+
+export async function loadSeededAccount(name: SeededAccountName): Promise<Account> {
+  return toAccount(JSON.parse(await readFile(getSessionPath(name), 'utf8')) as Session);
 }
 
 /** Sends per address are limited, so all workers, and runs against one server, share a session. */
-export async function ensureEditorSession(): Promise<void> {
+export async function ensureSeededSession(name: SeededAccountName): Promise<void> {
   try {
-    await (await loadEditorAccount()).api.get('/me');
+    await (await loadSeededAccount(name)).api.get('/me');
   } catch {
-    const { session } = await createAccount(EDITOR_EMAIL);
+    const { session } = await createAccount(`${name}@hallway.test`);
     await mkdir(CACHE_DIRECTORY, { recursive: true });
-    await writeFile(EDITOR_SESSION_PATH, JSON.stringify(session));
+    await writeFile(getSessionPath(name), JSON.stringify(session));
   }
 }

@@ -1,6 +1,6 @@
 import { expect, test as baseTest } from '@playwright/test';
 
-import { type Account, createAccount, loadEditorAccount } from './accounts';
+import { type Account, createAccount, loadSeededAccount } from './accounts';
 import { Catalog } from './catalog';
 import { Device } from './device';
 import { createTestCity, type TestCity } from './testCity';
@@ -34,7 +34,7 @@ export const test = baseTest.extend<Fixtures>({
   device: ({ page, city }, provide) => provide(new Device(page, city)),
   catalog: ({ editor, city }, provide) => provide(new Catalog(editor.api, city)),
   visitor: async ({}, provide) => provide(await createAccount()),
-  editor: async ({}, provide) => provide(await loadEditorAccount()),
+  editor: async ({}, provide) => provide(await loadSeededAccount('editor')),
 });
 
 export { expect };

@@ -1,1 +1,5 @@
-export { ensureEditorSession as default } from './accounts';
+import { ensureSeededSession } from './accounts';
+
+export default function signInEditor(): Promise<void> {
+  return ensureSeededSession('editor');
+}

@@ -20,7 +20,7 @@ async function runServer(): Promise<void> {
   databaseUrl.pathname = databaseName;
 
   const server = spawn('npm', ['run', 'dev:once', '--prefix', 'server'], {
-    env: { ...process.env, DATABASE_URL: databaseUrl.href, SEED: 'editor' },
+    env: { ...process.env, DATABASE_URL: databaseUrl.href },
     stdio: 'inherit',
   });
   // Playwright signals the whole process group. The listener keeps this process alive to clean up.

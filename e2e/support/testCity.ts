@@ -27,10 +27,15 @@ function getMorningTimeZone(): string {
   return offsetHours > 0 ? `Etc/GMT-${offsetHours}` : `Etc/GMT+${-offsetHours}`;
 }
 
-export function createTestCity(): TestCity {
-  const center = { lat: 35 + Math.random() * 20, lng: 50 + Math.random() * 60 };
+function getRandomCenter(): Coordinates {
+  return { lat: 35 + Math.random() * 20, lng: 50 + Math.random() * 60 };
+}
+
+export function createTestCity(
+  center = getRandomCenter(),
+  timeZone = getMorningTimeZone(),
+): TestCity {
   const metersPerLngDegree = METERS_PER_DEGREE * Math.cos((center.lat * Math.PI) / 180);
-  const timeZone = getMorningTimeZone();
   const today = moment.tz(timeZone).format('YYYY-MM-DD');
   return {
     center,

@@ -12,10 +12,11 @@ const OFFLINE_ICONS = ['airplane', 'battery'] as const;
 export function SystemBars({ device }: { device: FakeDevice }) {
   const { isConnected, colorSchemeOverride } = useDeviceState(device);
   const systemColorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const color = COLORS[colorSchemeOverride ?? systemColorScheme].text;
+  const colorScheme = colorSchemeOverride ?? systemColorScheme;
+  const color = COLORS[colorScheme].text;
   const time = useDeviceTime(device, 'H:mm');
   return (
-    <div className="system-bars" style={{ color }} aria-hidden>
+    <div className="system-bars" style={{ color }} data-color-scheme={colorScheme} aria-hidden>
       <div className="status-bar">
         {/* CSS draws the time, so that a test's text query never matches it. */}
         <span className="status-time" data-time={time} />

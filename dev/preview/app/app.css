@@ -44,6 +44,20 @@ body,
   scrollbar-width: none;
 }
 
+/* fontScaling.ts sets these variables. */
+[data-scalable='true'] {
+  --scale: min(var(--font-scale), var(--max-font-scale));
+
+  font-size: calc(var(--font-size) * var(--scale)) !important;
+  line-height: calc(var(--line-height) * var(--scale)) !important;
+
+  /* A nested Text scales with its parent. */
+  span {
+    font-size: inherit !important;
+    line-height: inherit !important;
+  }
+}
+
 input:focus,
 textarea:focus,
 [tabindex='-1']:focus {

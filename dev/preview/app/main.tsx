@@ -9,6 +9,7 @@ import { previewMapService } from '../map/previewMapService';
 import { PreviewDateTimePicker } from '../picker/PreviewDateTimePicker';
 import { API_PATH } from '../proxyPaths.mts';
 import { renderPage } from '../renderPage';
+import { startFontScaling } from './fontScaling';
 import { LocationPrompt } from './LocationPrompt';
 import { createPreviewDevice } from './previewDevice';
 import { startPushDelivery } from './pushDelivery';
@@ -18,6 +19,7 @@ const device = createPreviewDevice();
 window.fakeDevice = device;
 window.parent.postMessage(DEVICE_READY_MESSAGE);
 startPushDelivery(device);
+startFontScaling(device);
 
 const previewServices: Services = {
   ...device.services,

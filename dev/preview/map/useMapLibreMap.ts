@@ -45,6 +45,9 @@ export function useMapLibreMap(container: HTMLElement | null, isInteractive: boo
       }
       setVisibleMap(isVisible ? map : null);
     });
+    // Screenshots wait for this attribute.
+    map.on('render', () => container.removeAttribute('data-idle'));
+    map.on('idle', () => container.setAttribute('data-idle', ''));
     void map.once('style.load', () => resizeObserver.observe(container));
     return () => {
       resizeObserver.disconnect();
