@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 
+import { createPool } from '../src/database/pool';
 import { createArtist } from './support/factories';
 import { useTestApplication } from './support/test-application';
 
@@ -53,6 +54,18 @@ describe('a dropped connection', () => {
     await expect(dropConnection()).rejects.toThrow();
     await api.request('get', '/health').expect(200);
   });
+});
+
+it('ignores a repeated release of a connection', async () => {
+  const pool = createPool({ connectionString: api.databaseUrl });
+  onTestFinished(() => pool.end());
+  const releaseClient = await new Promise<() => void>((resolve) => {
+    pool.connect((_error, _client, release) => resolve(release));
+  });
+
+  releaseClient();
+
+  expect(releaseClient).not.toThrow();
 });
 
 it('returns dates and times as strings', async () => {

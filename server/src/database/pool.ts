@@ -1,4 +1,6 @@
-import { Pool, type PoolConfig } from 'pg';
+import type { Pool, PoolConfig } from 'pg';
+
+import { IdempotentReleasePool } from './idempotent-release-pool';
 
 const CONNECTION_TIMEOUT_MS = 5_000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
@@ -8,7 +10,7 @@ const CLIENT_TIMEOUT_MARGIN_MS = 500;
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
 export function createPool(options: PoolConfig, queryTimeoutMs?: number): Pool {
-  const pool = new Pool({
+  const pool = new IdempotentReleasePool({
     // Concurrent queries of one transaction are sent without waiting for each other's results,
     // and a connection whose query times out is closed instead of being reused.
     pipeline: true,

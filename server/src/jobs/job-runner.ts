@@ -72,7 +72,7 @@ export class JobRunner implements OnApplicationBootstrap, BeforeApplicationShutd
     await this.pool.end();
   }
 
-  private async purgeExpiredRecords(): Promise<void> {
+  async purgeExpiredRecords(): Promise<void> {
     await this.sessions.purgeExpiredSessions();
     await this.codes.purgeExpiredCodes();
     await this.search.purgeEndedExhibitions();
