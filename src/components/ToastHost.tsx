@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import { useTabBarPadding } from '../hooks/useBottomPadding';
-import type { ToastContent } from '../lib/toast';
+import { hideToast, type ToastContent } from '../lib/toast';
 import { BUTTON_HEIGHT, RADII, SCREEN_MARGIN, SHADOWS } from '../theme/metrics';
 import { createStylesHook } from '../theme/theme';
 import { Icon } from './Icon';
@@ -14,8 +14,10 @@ const TOAST_CONFIG: ToastConfig = {
     isVisible && <ToastMessage {...props} />,
 };
 
-export function ToastHost() {
-  return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={useTabBarPadding()} />;
+/** Toasts appear in the host that mounted last. `extraOffset` clears a floating button. */
+export function ToastHost({ extraOffset = 0 }: { extraOffset?: number }) {
+  const bottomOffset = useTabBarPadding() + extraOffset;
+  return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottomOffset} />;
 }
 
 function ToastMessage({ message, isError, action }: ToastContent) {
@@ -32,7 +34,7 @@ function ToastMessage({ message, isError, action }: ToastContent) {
           color="inversePrimary"
           label={action.label}
           onPress={() => {
-            Toast.hide();
+            hideToast();
             action.onPress();
           }}
         />

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { Keyboard } from 'react-native';
 
 import type { Exhibition } from '../api/types';
 import { showToast } from '../lib/toast';
@@ -29,6 +30,8 @@ export function useSaveToggle(exhibition: Exhibition) {
         },
       });
     } else if (dispatch(saveExhibition(exhibition)) === 'signInRequired') {
+      // A screen that mounts under an open keyboard does not learn its height on Android.
+      Keyboard.dismiss();
       navigation.navigate('SignIn');
     }
   };

@@ -29,7 +29,8 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
           const selectTab = () => {
             // useScrollToTop listens for this event.
             navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
-            navigation.navigate(name);
+            // Merging keeps the tab's params, such as the selected segment.
+            navigation.navigate(name, undefined, { merge: true });
           };
           return (
             <Touchable

@@ -1,5 +1,15 @@
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactNode, useEffect, useState } from 'react';
+import {
+  type HostInstance,
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  TextInput,
+  View,
+} from 'react-native';
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -14,6 +24,7 @@ import { createStylesHook } from '../../theme/theme';
 import { ActionBar } from '../ActionBar';
 import { IconButton } from '../IconButton';
 import { Title } from '../Title';
+import { useModalLifecycle } from './useModalLifecycle';
 
 interface SheetProps {
   isVisible: boolean;
@@ -66,14 +77,7 @@ function SheetModal({
   const insets = useSafeAreaInsets();
   const bottomPadding = useBottomPadding();
   const { scrimStyle, panelStyle } = useSheetAnimation(isVisible);
-
-  const notifyHidden = useEffectEvent(() => onHidden?.());
-  useEffect(
-    () => () => {
-      notifyHidden();
-    },
-    [],
-  );
+  useModalLifecycle(onClose, onHidden);
 
   return (
     <Modal
@@ -82,6 +86,7 @@ function SheetModal({
       navigationBarTranslucent
       aria-label={title}
       onRequestClose={onClose}
+      onShow={Platform.OS === 'android' ? refocusInput : undefined}
     >
       <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}>
         <Pressable tabIndex={-1} onPress={onClose} style={styles.fill} />
@@ -119,6 +124,15 @@ function SheetModal({
       </KeyboardAvoidingView>
     </Modal>
   );
+}
+
+/** On Android `autoFocus` runs before the modal's window has the focus, and raises no keyboard. */
+function refocusInput(): void {
+  setTimeout(() => {
+    const input = TextInput.State.currentlyFocusedInput() as HostInstance | null;
+    input?.blur();
+    input?.focus();
+  }, DURATIONS_MS.standard);
 }
 
 function useSheetAnimation(isVisible: boolean) {

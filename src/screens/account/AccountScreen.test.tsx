@@ -41,7 +41,7 @@ test('keeps the typed display name when offline', async () => {
 test('shows notifications as off, with the reason, when registration is refused', async () => {
   await openAccount({ deviceState: { isPushAllowed: false } });
 
-  expect(await screen.findByText(/didn’t allow notifications/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Notifications aren’t available/)).toBeOnTheScreen();
   expect(screen.getByRole('switch', { name: 'Notify me of new shows' })).not.toBeChecked();
 });
 

@@ -39,7 +39,7 @@ export function NotificationRow() {
       </DetailRow>
       {isRefused && (
         <Text variant="caption" color="textMuted" aria-live="polite" style={styles.explanation}>
-          This phone didn’t allow notifications from Hallway. New shows still appear on Home.
+          Notifications aren’t available on this phone. New shows still appear on Home.
         </Text>
       )}
     </View>

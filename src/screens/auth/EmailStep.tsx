@@ -5,6 +5,7 @@ import { useRequestCodeMutation } from '../../api/accountApi';
 import { toApiError } from '../../api/apiError';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
+import { TextButton } from '../../components/TextButton';
 import { TextField } from '../../components/TextField';
 import { SignInLayout } from './SignInLayout';
 
@@ -57,6 +58,9 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
         enterKeyHint="send"
         autoFocus
       />
+      {error && toApiError(error).status === 429 && (
+        <TextButton label="i already have a code" onPress={() => onCodeSent(trimmedEmail)} />
+      )}
     </SignInLayout>
   );
 }

@@ -5,7 +5,6 @@ import { type ScrollView, StyleSheet, View } from 'react-native';
 import { ActionBar } from '../../components/ActionBar';
 import { IconButton } from '../../components/IconButton';
 import { PosterFan } from '../../components/poster/PosterFan';
-import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { Text } from '../../components/Text';
 import { Title } from '../../components/Title';
@@ -34,7 +33,7 @@ export function SignInLayout({ title, action, onBack, children }: SignInLayoutPr
   const scrollToField = () => scrollViewRef.current?.scrollToEnd({ animated: false });
 
   return (
-    <Screen>
+    <>
       <View style={styles.header}>
         {onBack ? <IconButton icon="arrow-left" label="Change email" onPress={onBack} /> : <View />}
         <IconButton
@@ -61,7 +60,7 @@ export function SignInLayout({ title, action, onBack, children }: SignInLayoutPr
         {children}
       </ScreenScrollView>
       <ActionBar>{action}</ActionBar>
-    </Screen>
+    </>
   );
 }
 

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildExhibition } from '../../../dev/memory-api/factories';
 import { renderApp } from '../../../dev/testing/renderApp';
@@ -17,8 +17,9 @@ async function openGuestGate() {
     await app.user.paste(await screen.findByLabelText('Email'), EMAIL);
     await pressButton('Send code');
   };
+  // userEvent.paste reads the input after its last event, when a correct code has unmounted it.
   const enterCode = async (code: string) =>
-    app.user.paste(await screen.findByLabelText('Sign-in code'), code);
+    fireEvent.changeText(await screen.findByLabelText('Sign-in code'), code);
   const getCode = () => app.api.getSignInCode(EMAIL) ?? '';
   await pressButton('Add exhibition');
   return { ...app, pressButton, sendCode, enterCode, getCode };
@@ -56,6 +57,19 @@ test('keeps the typed email when offline', async () => {
 
   expect(await screen.findByText(/needs a connection/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Email')).toHaveDisplayValue(EMAIL);
+});
+
+test('accepts the earlier code when a second one is refused', async () => {
+  const { api, pressButton, sendCode, enterCode, getCode } = await openGuestGate();
+  await sendCode();
+  await pressButton('Change email');
+  api.failRequests({ path: '/auth/code', fault: { status: 429, message: 'Too soon' } });
+  await pressButton('Send code');
+
+  await pressButton('i already have a code');
+  await enterCode(getCode());
+
+  expect(await screen.findByRole('button', { name: 'Remove' })).toBeOnTheScreen();
 });
 
 test('discards the gated action on cancel', async () => {

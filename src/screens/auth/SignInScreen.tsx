@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 
+import { Screen } from '../../components/Screen';
 import { useAppDispatch } from '../../store/hooks';
 import { gatedWriteDiscarded } from '../../store/session/sessionSlice';
 import { CodeStep } from './CodeStep';
@@ -18,23 +19,18 @@ export function SignInScreen() {
     [dispatch],
   );
 
-  if (step === 'code') {
-    return (
-      <CodeStep
-        email={email}
-        onBack={() => {
-          setStep('email');
-        }}
-      />
-    );
-  }
+  const showCodeStep = (sentEmail: string) => {
+    setEmail(sentEmail);
+    setStep('code');
+  };
+  // One Screen around both steps: a new one would not know that the keyboard is already open.
   return (
-    <EmailStep
-      initialEmail={email}
-      onCodeSent={(sentEmail) => {
-        setEmail(sentEmail);
-        setStep('code');
-      }}
-    />
+    <Screen>
+      {step === 'code' ? (
+        <CodeStep email={email} onBack={() => setStep('email')} />
+      ) : (
+        <EmailStep initialEmail={email} onCodeSent={showCodeStep} />
+      )}
+    </Screen>
   );
 }

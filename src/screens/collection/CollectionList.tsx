@@ -26,6 +26,8 @@ export function CollectionList<Item>({
   return (
     <FlatList
       {...props}
+      // A row's sheet is inside this list, which would otherwise take the first tap on its buttons.
+      keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { gap, paddingBottom }]}
       refreshControl={<SyncRefreshControl />}
       ListEmptyComponent={

@@ -70,6 +70,15 @@ test('badges an artist with an exhibition published after lastSeenAt', async () 
   expect(await screen.findByText('New')).toBeOnTheScreen();
 });
 
+test('keeps the selected segment across a tab switch', async () => {
+  const { user } = await openFollowedArtists();
+
+  await user.press(screen.getByRole('tab', { name: 'Account' }));
+  await user.press(screen.getByRole('tab', { name: 'Collection' }));
+
+  expect(screen.getByRole('tab', { name: /^Artists/ })).toBeSelected();
+});
+
 test('unfollows an artist', async () => {
   const { user, api, userId } = await openFollowedArtists();
 

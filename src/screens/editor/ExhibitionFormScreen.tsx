@@ -53,8 +53,9 @@ function getSaveLabel(isPublished: boolean, wasPublished: boolean): string {
   return isPublished ? 'Save and publish' : 'Save draft';
 }
 
-function getSavedMessage({ title, published }: EditorExhibition): string {
-  return published ? `“${title}” is published` : `Saved “${title}” as a draft`;
+function getSavedMessage({ title, published, publishedAt }: EditorExhibition): string {
+  if (published) return `“${title}” is published`;
+  return publishedAt ? `“${title}” is no longer listed` : `Saved “${title}” as a draft`;
 }
 
 function ExhibitionForm({ route, navigation, sourceExhibition, ...source }: ExhibitionFormProps) {

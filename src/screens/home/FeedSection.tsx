@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { SectionHeader } from '../../components/SectionHeader';
+import { useNow } from '../../hooks/useNow';
+import { getLocalDateTime } from '../../lib/dates';
 import { useAppSelector } from '../../store/hooks';
 import { selectFollows, selectHomeFeed } from '../../store/userData/selectors';
 import { getFeedReason } from './homeSections';
@@ -8,7 +10,12 @@ import { PosterStrip } from './PosterStrip';
 import { PromptCard } from './PromptCard';
 
 export function FeedSection() {
-  const feed = useAppSelector(selectHomeFeed);
+  const nowMs = useNow();
+  // The server omits ended exhibitions, but a cached feed can outlive them.
+  const feed = useAppSelector(selectHomeFeed).filter(
+    ({ exhibition }) =>
+      exhibition.endDate >= getLocalDateTime(nowMs, exhibition.hall.timeZone).date,
+  );
   const unreadCount = feed.filter((item) => !item.read).length;
   return (
     <>

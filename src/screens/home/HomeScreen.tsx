@@ -15,6 +15,7 @@ import { useLocalNow } from '../../hooks/useNow';
 import { formatDate } from '../../lib/dates';
 import type { TabScreenProps } from '../../navigation/types';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectIsHomeVisitUnrecorded } from '../../store/session/sessionSlice';
 import { selectHomeFeed, selectSavedExhibitions } from '../../store/userData/selectors';
 import { recordHomeVisit } from '../../store/userData/syncThunks';
 import { DistrictsSection, OnNowSection } from './DiscoverySections';
@@ -34,10 +35,11 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
   );
   const scrollViewRef = useRef<ScrollView>(null);
   useScrollToTop(scrollViewRef);
+  const isVisitUnrecorded = useAppSelector(selectIsHomeVisitUnrecorded);
   useFocusEffect(
     useCallback(() => {
-      dispatch(recordHomeVisit());
-    }, [dispatch]),
+      if (isVisitUnrecorded) dispatch(recordHomeVisit());
+    }, [dispatch, isVisitUnrecorded]),
   );
 
   return (

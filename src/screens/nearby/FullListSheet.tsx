@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import {
   type ComponentRef,
   type ReactNode,
@@ -13,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../../components/IconButton';
 import { useActionAfterClose } from '../../components/sheet/useActionAfterClose';
+import { useModalLifecycle } from '../../components/sheet/useModalLifecycle';
 import { ToastHost } from '../../components/ToastHost';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { DURATIONS_MS, RADII } from '../../theme/metrics';
@@ -88,18 +88,13 @@ interface SheetContentProps {
 
 /** Mounted only while the sheet is on screen. */
 function SheetContent({ hasRows, onClose, onHidden, children }: SheetContentProps) {
-  // A link or a push can open a screen, which would otherwise appear under the modal.
-  const isFocused = useIsFocused();
+  useModalLifecycle(onClose, onHidden);
   const closeSheet = useEffectEvent(onClose);
   useEffect(() => {
-    if (!isFocused || !hasRows) {
+    if (!hasRows) {
       closeSheet();
     }
-  }, [isFocused, hasRows]);
-
-  // RBSheet's own `onClose` precedes the dismissal on iOS, whereas this unmount follows it.
-  const notifyHidden = useEffectEvent(onHidden);
-  useEffect(() => () => notifyHidden(), []);
+  }, [hasRows]);
   return children;
 }
 

@@ -21,9 +21,9 @@ export function NearbyScreen({ route }: TabScreenProps<'Nearby'>) {
   const styles = useStyles();
   const statusBarHeight = useSafeAreaInsets().top;
   const searchBarTop = statusBarHeight + SEARCH_BAR_MARGIN;
-  const { selection, canSearchViewport, ...mapState } = useMapState(route.params);
+  const { selection, canSearchViewport, pickedDate, ...mapState } = useMapState(route.params);
   const { viewport, selectedHallIds, actions } = mapState;
-  const search = useNearbySearch(selection);
+  const search = useNearbySearch(selection, pickedDate);
 
   const searchViewport =
     canSearchViewport && viewport ? () => actions.selectBounds(viewport.bounds) : undefined;
@@ -44,7 +44,7 @@ export function NearbyScreen({ route }: TabScreenProps<'Nearby'>) {
         />
         <View style={[styles.statusBarScrim, { height: statusBarHeight }]} />
         <View style={[styles.topControls, { top: searchBarTop }]}>
-          <SearchBar today={search.today} date={search.date} onDateChange={search.setDate} />
+          <SearchBar today={search.today} date={search.date} onDateChange={actions.setPickedDate} />
           <MapStatus
             isOffline={search.isOffline}
             isTruncated={search.isTruncated}

@@ -31,7 +31,7 @@ export function SearchBar({ today, date, onDateChange }: SearchBarProps) {
     minimumDate: today,
     onConfirm: onDateChange,
   });
-  const dateLabel = date ? formatDate(date) : 'Today';
+  const dateLabel = date && date !== today ? formatDate(date) : 'Today';
   return (
     <View style={styles.bar}>
       <Touchable

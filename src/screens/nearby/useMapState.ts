@@ -21,14 +21,17 @@ function createMapState(selection: AreaSelection): MapState {
   return { selection, manualCamera: null, canSearchViewport: false, selectedHallIds: [] };
 }
 
-/** What the user has done with the map. Each new `params` object selects its district. */
+/** What the user has done with the map. Each new `params` object selects its district, for today. */
 export function useMapState(params: { districtId: string } | undefined) {
   const [state, setState] = useState(() => createMapState({ kind: 'nearby' }));
   const [viewport, setViewport] = useState<MapViewport | null>(null);
 
+  const [pickedDate, setPickedDate] = useState<string | null>(null);
+
   const [appliedParams, setAppliedParams] = useState<typeof params>();
   if (params && params !== appliedParams) {
     setAppliedParams(params);
+    setPickedDate(null);
     setState(createMapState({ kind: 'district', districtId: params.districtId }));
   }
 
@@ -37,6 +40,7 @@ export function useMapState(params: { districtId: string } | undefined) {
       setState((previous) => ({ ...previous, ...changes }));
     return {
       setViewport,
+      setPickedDate,
       selectNearby: () => setState(createMapState({ kind: 'nearby' })),
       selectDistrict: (districtId: string) =>
         setState(createMapState({ kind: 'district', districtId })),
@@ -51,5 +55,5 @@ export function useMapState(params: { districtId: string } | undefined) {
       enableViewportSearch: () => updateState({ canSearchViewport: true }),
     };
   }, []);
-  return { ...state, viewport, actions };
+  return { ...state, viewport, pickedDate, actions };
 }

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 
 import { toApiError } from '../../api/apiError';
 import { useGetDistrictsQuery } from '../../api/catalogApi';
@@ -12,11 +12,10 @@ import { useSearchOrigin } from './useSearchOrigin';
 export type NearbySearch = ReturnType<typeof useNearbySearch>;
 
 /** Joins the location, the districts and the day into one search and its results. */
-export function useNearbySearch(selection: AreaSelection) {
+export function useNearbySearch(selection: AreaSelection, pickedDate: string | null) {
   const today = useLocalNow().date;
-  const [pickedDate, setPickedDate] = useState<string | null>(null);
   // Undefined means today, which the server resolves for each hall's own time zone.
-  const date = pickedDate !== null && pickedDate > today ? pickedDate : undefined;
+  const date = pickedDate !== null && pickedDate >= today ? pickedDate : undefined;
 
   const { location, retryLocation } = useUserLocation();
   const origin = useSearchOrigin(location);
@@ -50,7 +49,6 @@ export function useNearbySearch(selection: AreaSelection) {
     districts: districts ?? [],
     today,
     date,
-    setDate: setPickedDate,
   };
 }
 

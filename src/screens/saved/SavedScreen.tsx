@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { memo, useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -11,6 +12,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SyncRefreshControl } from '../../components/SyncRefreshControl';
 import { SyncStatus } from '../../components/SyncStatus';
+import { ToastHost } from '../../components/ToastHost';
 import { useTabBarPadding } from '../../hooks/useBottomPadding';
 import { useLocalNow } from '../../hooks/useNow';
 import { useStableCallback } from '../../hooks/useStableCallback';
@@ -19,7 +21,7 @@ import type { TabScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsSignedIn } from '../../store/session/sessionSlice';
 import { selectSavedExhibitions } from '../../store/userData/selectors';
-import { SCREEN_MARGIN, SHADOWS } from '../../theme/metrics';
+import { BUTTON_HEIGHT, SCREEN_MARGIN, SHADOWS } from '../../theme/metrics';
 import { DateSelector } from './DateSelector';
 import { SavedList } from './SavedList';
 import { countOpenExhibitions } from './savedListItems';
@@ -39,8 +41,14 @@ export function SavedScreen({ navigation }: TabScreenProps<'Saved'>) {
       ) : (
         <EmptyContent navigation={navigation} />
       )}
+      <RaisedToastHost />
     </Screen>
   );
+}
+
+/** Keeps a toast's Undo from covering "Plan this day". */
+function RaisedToastHost() {
+  return useIsFocused() && <ToastHost extraOffset={BUTTON_HEIGHT + 10} />;
 }
 
 function SearchButton({ navigation }: { navigation: Navigation }) {

@@ -90,6 +90,7 @@ export const sessionSlice = createSlice({
     selectIsPushRefused: (state) => state.pushStatus === 'refused',
     selectIsNotificationEnabled: (state) =>
       state.user?.notifyNew === true && state.pushStatus !== 'refused',
+    selectIsHomeVisitUnrecorded: ({ homeVisit, user }) => user !== null && homeVisit === null,
     selectPreviousHomeVisitAt: ({ homeVisit, user }) =>
       homeVisit ? homeVisit.previousVisitAt : (user?.lastHomeVisitAt ?? null),
     selectGatedWriteSubject: createSelector(
@@ -109,6 +110,7 @@ export const {
   selectIsEditor,
   selectIsPushRefused,
   selectIsNotificationEnabled,
+  selectIsHomeVisitUnrecorded,
   selectPreviousHomeVisitAt,
   selectGatedWriteSubject,
 } = sessionSlice.selectors;

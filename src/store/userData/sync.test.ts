@@ -7,6 +7,7 @@ import {
   buildSavedExhibition,
 } from '../../../dev/memory-api/factories';
 import { advanceTime, launchAsGuest, launchSignedIn } from '../../../dev/testing/testPhone';
+import { catalogApi } from '../../api/catalogApi';
 import { REQUEST_TIMEOUT_MS } from '../../api/client';
 import { editorApi } from '../../api/editorApi';
 import { selectIsOffline } from '../connectivity/connectivitySlice';
@@ -91,6 +92,20 @@ describe('refetching', () => {
     await advanceTime();
 
     expect(phone.select(selectSavedExhibitions)).toHaveLength(0);
+  });
+
+  test('reading a newer version of a saved exhibition refetches', async () => {
+    const phone = await launchSignedIn();
+    phone.api.addExhibitions(exhibition);
+    phone.dispatch(saveExhibition(exhibition));
+    await advanceTime();
+    const updatedAt = '2027-01-15T00:00:00.000Z';
+    phone.api.addExhibitions({ ...exhibition, published: false, updatedAt });
+
+    void phone.dispatch(catalogApi.endpoints.getExhibition.initiate(exhibition.id));
+    await advanceTime();
+
+    expect(phone.select(selectSavedExhibitions)[0]?.exhibition.published).toBe(false);
   });
 
   test('a push message refetches', async () => {

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import type { ApiError } from '../../../api/apiError';
 import { Banner } from '../../../components/Banner';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { selectIsOffline } from '../../../store/connectivity/connectivitySlice';
 import { useAppSelector } from '../../../store/hooks';
 import { SCREEN_MARGIN } from '../../../theme/metrics';
@@ -20,13 +21,15 @@ function getFailureMessage(error: ApiError, isOffline: boolean, isNew: boolean):
 /** Explains a failed save that concerns no single field, or warns that saving is unavailable. */
 export function SaveNotice({ error, isNew }: { error: ApiError | null; isNew: boolean }) {
   const isOffline = useAppSelector(selectIsOffline);
+  const failureMessage = error ? getFailureMessage(error, isOffline, isNew) : undefined;
+  useAnnouncement(failureMessage && `Not saved. ${failureMessage}`);
   if (error) {
     return (
       <Banner
         tone="error"
         icon="alert-circle-outline"
         title="Not saved"
-        message={getFailureMessage(error, isOffline, isNew)}
+        message={failureMessage}
         style={styles.notice}
       />
     );
