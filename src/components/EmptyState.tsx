@@ -51,8 +51,8 @@ export function ErrorState({ title, message, onRetry, isOffline = false }: Error
   const palette = {
     background: colors.surface,
     primary: colors.border,
-    foreground: colors.outline,
-    accent: colors.outline,
+    foreground: colors.background,
+    accent: colors.surface,
   };
   const icon = isOffline ? 'cloud-off-outline' : 'alert-circle-outline';
   return (
@@ -78,14 +78,14 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 20,
-    paddingHorizontal: 8,
+    paddingHorizontal: 12,
     paddingVertical: 24,
   },
   text: { maxWidth: 320, gap: 6 },
   action: { minWidth: 160, maxWidth: '100%', paddingHorizontal: 24 },
   badge: {
     position: 'absolute',
-    bottom: -12,
+    bottom: -6,
     alignSelf: 'center',
     padding: 10,
     borderRadius: RADII.pill,

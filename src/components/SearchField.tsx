@@ -25,7 +25,7 @@ export function SearchField({ label, style, ...props }: SearchFieldProps) {
         placeholder={label}
         placeholderTextColor={colors.textMuted}
         keyboardAppearance={colorScheme}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={1.3}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

@@ -77,7 +77,7 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADII.pill,
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.floatingSurface,
     boxShadow: SHADOWS.floating,
   },
   tab: {

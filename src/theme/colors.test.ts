@@ -1,6 +1,6 @@
-import { type ColorName,COLORS, TONE_COLORS } from './colors';
+import { type ColorName, COLORS, TONE_COLORS } from './colors';
 
-const GROUNDS: ColorName[] = ['background', 'surface', 'surfaceVariant'];
+const GROUNDS: ColorName[] = ['background', 'surface', 'surfaceVariant', 'floatingSurface'];
 const TEXT_COLORS: ColorName[] = ['text', 'textSecondary', 'textMuted', 'primary', 'error'];
 const TEXT_PAIRS: [ColorName, ColorName][] = [
   ...GROUNDS.flatMap((ground) => TEXT_COLORS.map((text): [ColorName, ColorName] => [text, ground])),

@@ -4,6 +4,8 @@ const lightColors = {
   background: '#eef2f0',
   surface: '#ffffff',
   surfaceVariant: '#f3f6f4',
+  /** For what floats over cards. In the dark scheme a shadow cannot separate the two. */
+  floatingSurface: '#ffffff',
   inverseSurface: '#18211d',
   onInverseSurface: '#ffffff',
   inversePrimary: '#5fd3a5',
@@ -33,6 +35,7 @@ const darkColors: Colors = {
   background: '#14171a',
   surface: '#1b2023',
   surfaceVariant: '#252c30',
+  floatingSurface: '#252c30',
   inverseSurface: '#eef1f0',
   onInverseSurface: '#14171a',
   inversePrimary: '#086b4a',

@@ -12,7 +12,7 @@ interface OverlineProps {
 export function Overline({ text, isRefreshing }: OverlineProps) {
   return (
     <View style={styles.row}>
-      <Text variant="meta" color="primary" style={styles.text}>
+      <Text variant="meta" color="primary" maxFontSizeMultiplier={1.6} style={styles.text}>
         {text.toLowerCase()}
       </Text>
       {isRefreshing && <Spinner label="Refreshing" />}

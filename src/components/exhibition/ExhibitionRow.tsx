@@ -40,7 +40,7 @@ export function ExhibitionSummary({
           >
             {exhibition.title}
           </Text>
-          <Text variant="meta" numberOfLines={2}>
+          <Text variant="meta" numberOfLines={isCompact ? 3 : 2}>
             {subtitle}
           </Text>
         </View>
@@ -116,6 +116,6 @@ const styles = StyleSheet.create({
   summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, padding: 12 },
   text: { flex: 1 },
   heading: { gap: 1 },
-  insetHeading: { marginRight: 30 },
+  insetHeading: { marginRight: 34 },
   tags: { marginTop: 6 },
 });

@@ -11,7 +11,7 @@ export function MapNotice({ icon, text }: { icon: IconName; text: string }) {
   return (
     <View aria-live="polite" style={styles.notice}>
       <Icon name={icon} size={17} color="textSecondary" />
-      <Text variant="label" color="textSecondary" maxFontSizeMultiplier={1.3} style={styles.text}>
+      <Text variant="label" color="textSecondary" maxFontSizeMultiplier={1.15} style={styles.text}>
         {text}
       </Text>
     </View>
@@ -30,7 +30,8 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: 14,
-    paddingVertical: 9,
+    paddingVertical: 6,
+    minHeight: 36,
     borderRadius: RADII.large,
     backgroundColor: colors.surface,
     boxShadow: SHADOWS.floating,

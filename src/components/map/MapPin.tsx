@@ -60,7 +60,7 @@ const useStyles = createStylesHook((colors) => ({
     height: 32,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 4,
+    paddingHorizontal: 6,
     borderRadius: RADII.pill,
     borderWidth: 2.5,
     borderColor: colors.markerBorder,

@@ -26,12 +26,12 @@ export function RouteSummary({ itinerary, overline }: RouteSummaryProps) {
     <View style={styles.summary}>
       <View>
         {overline !== undefined && (
-          <Text variant="meta" color="primary">
+          <Text variant="meta" color="primary" maxFontSizeMultiplier={1.4}>
             {overline}
           </Text>
         )}
         <View style={styles.heading}>
-          <Title variant="section" maxFontSizeMultiplier={1.4} style={styles.title}>
+          <Title variant="section" maxFontSizeMultiplier={1.25} style={styles.title}>
             {formatRouteTitle(options, plan)}
           </Title>
           {hasStops && (
