@@ -63,6 +63,19 @@ describe('GET /me/export', () => {
       feed: [{ read: false }],
     });
   });
+
+  it('names a saved exhibition by ID and title only', async () => {
+    const { token } = await createAccountWithData();
+
+    const { body } = await api.request('get', '/me/export', token).expect(200);
+
+    expect(Object.keys(body.saved[0]).sort()).toEqual([
+      'exhibitionId',
+      'savedAt',
+      'title',
+      'visitedAt',
+    ]);
+  });
 });
 
 describe('DELETE /me', () => {

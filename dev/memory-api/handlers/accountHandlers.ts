@@ -27,9 +27,15 @@ export const accountHandlers = {
     exportedAt: request.database.createTimestamp(),
     user: request.account.user,
     pushToken: request.account.pushToken,
-    saved: listSaves(request),
+    saved: listSaves(request).map(({ exhibition, ...saved }) => ({
+      ...saved,
+      title: exhibition.title,
+    })),
     follows: listFollows(request),
-    routes: listRoutes(request),
-    feed: listFeed(request),
+    routes: listRoutes(request).map(({ exhibitions, ...route }) => route),
+    feed: listFeed(request).map(({ exhibition, ...item }) => ({
+      ...item,
+      title: exhibition.title,
+    })),
   }),
 } satisfies Partial<Handlers>;
