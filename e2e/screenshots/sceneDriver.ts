@@ -46,6 +46,11 @@ export class SceneDriver {
     await expect(this.page.getByText(text).filter({ visible: true }).last()).toBeVisible();
   }
 
+  /** A toast that is still sliding in would intercept the next press. */
+  async waitForUndoToast(): Promise<void> {
+    await this.page.getByRole('button', { name: 'Undo' }).click({ trial: true });
+  }
+
   /** Waits for `text` first, so that the content that it stands for is cached. */
   async disconnectAfter(text: string | RegExp): Promise<void> {
     await this.waitForText(text);

@@ -8,6 +8,7 @@ import { Choices, Section } from './controls';
 import { LocationSection } from './LocationSection';
 import { NetworkSection } from './NetworkSection';
 import { SignInSection } from './SignInSection';
+import { TextSizeChoices } from './TextSizeChoices';
 
 const SCREEN_SIZES = [
   { label: '390 × 844', value: 'regular' },
@@ -75,6 +76,7 @@ export function PreviewPage() {
             value={colorScheme}
             onChange={setColorScheme}
           />
+          {device && <TextSizeChoices device={device} />}
           <div className="row">
             <button onClick={restartApp}>Restart app</button>
             <button onClick={eraseDevice}>Erase phone</button>

@@ -57,7 +57,7 @@ export const ACCOUNT_SCENES: Scene[] = [
       await app.openTab('Saved', 'Options for Tide Tables');
       await app.device.setState(OFFLINE);
       await app.press('Mark as visited');
-      await app.waitForText('1 change waiting');
+      await app.waitForUndoToast();
       await app.openTab('Account', 'Sign out');
     },
     expectedText: 'Sign out anyway',

@@ -114,7 +114,7 @@ export const ROUTE_SCENES: Scene[] = [
     name: 'route/changed',
     account: 'visitor',
     open: (app) => app.openTab('Collection', /^Bukchon after dark/),
-    expectedText: 'Re-optimize',
+    expectedText: '1 stop is no longer listed',
   },
   {
     name: 'route/unscheduled',
@@ -171,6 +171,8 @@ export const ROUTE_SCENES: Scene[] = [
       await startWalk(app);
       await app.device.setTime('12:10');
       await app.press('Mark as visited');
+      await app.waitForUndoToast();
+      await app.device.setTime('12:15');
       await app.press('Finish walk now');
     },
     expectedText: 'That was your day',
