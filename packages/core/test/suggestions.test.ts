@@ -86,6 +86,18 @@ describe('getSuggestions', () => {
     ]);
   });
 
+  it('suggests the next morning when no stop fits after a late start', () => {
+    expect(
+      getSuggestionsFor([createDailyExhibition('a', ['10:00', '18:00'])], { startTime: '17:50' }),
+    ).toEqual([
+      {
+        kind: 'morningStart',
+        label: 'Plan for Sunday from 10:00',
+        change: { date: SUNDAY, startTime: '10:00' },
+      },
+    ]);
+  });
+
   it('adds the month and day to a date 14 days ahead', () => {
     const exhibition = createExhibition({ startDate: '2027-01-30' });
 

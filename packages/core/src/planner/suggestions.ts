@@ -1,6 +1,6 @@
 import { getAvailability } from '../availability';
 import { addDays, formatTime, getWeekday, parseTime, WEEKDAY_NAMES } from '../dates';
-import { MIN_VISIT_MINUTES, VISIT_MINUTES_STEP } from '../limits';
+import { DEFAULT_START_TIME, MIN_VISIT_MINUTES, VISIT_MINUTES_STEP } from '../limits';
 import { planRoute, scheduleRoute } from './plan';
 import type { DayOptions, PlannerExhibition, RoutePlan, Suggestion } from './types';
 
@@ -76,11 +76,14 @@ function suggestShorterVisits(options: DayOptions, exhibitions: Exhibitions): Su
   return suggestion;
 }
 
-function suggestOtherDate(options: DayOptions, exhibitions: Exhibitions): Suggestion | null {
-  const hasBooking = options.stopOptions?.some(
+function hasBooking({ stopOptions }: DayOptions, exhibitions: Exhibitions): boolean {
+  return (stopOptions ?? []).some(
     ({ exhibitionId, entryTime }) => entryTime && exhibitions.some(({ id }) => id === exhibitionId),
   );
-  if (hasBooking) return null;
+}
+
+function suggestOtherDate(options: DayOptions, exhibitions: Exhibitions): Suggestion | null {
+  if (hasBooking(options, exhibitions)) return null;
   const getHoursOn = (date: string) =>
     exhibitions.map((exhibition) => getAvailability(exhibition, date).hours);
   // Dates with equal hours have equal plans.
@@ -93,6 +96,19 @@ function suggestOtherDate(options: DayOptions, exhibitions: Exhibitions): Sugges
     if (canFitAll({ ...options, date }, exhibitions)) {
       const label = `${formatAllFit(exhibitions.length)} on ${formatDay(date, dayOffset)}`;
       return { kind: 'otherDate', label, change: { date } };
+    }
+  }
+  return null;
+}
+
+/** Moves to a later date, because an earlier start on `options.date` may already have passed. */
+function suggestMorningStart(options: DayOptions, exhibitions: Exhibitions): Suggestion | null {
+  if (options.startTime <= DEFAULT_START_TIME || hasBooking(options, exhibitions)) return null;
+  for (let dayOffset = 1; dayOffset <= SEARCH_DAY_COUNT; dayOffset++) {
+    const change = { date: addDays(options.date, dayOffset), startTime: DEFAULT_START_TIME };
+    if (scheduleRoute({ ...options, ...change }, exhibitions).stops.length > 0) {
+      const label = `Plan for ${formatDay(change.date, dayOffset)} from ${change.startTime}`;
+      return { kind: 'morningStart', label, change };
     }
   }
   return null;
@@ -111,5 +127,6 @@ export function getSuggestions(
       suggestOtherDate(options, exhibitions),
     );
   }
+  if (plan.stops.length === 0) suggestions.push(suggestMorningStart(options, exhibitions));
   return suggestions.filter((suggestion) => suggestion !== null);
 }

@@ -74,7 +74,7 @@ export interface RoutePlan {
 }
 
 export interface Suggestion {
-  kind: 'laterStart' | 'shorterVisits' | 'otherDate';
+  kind: 'laterStart' | 'shorterVisits' | 'otherDate' | 'morningStart';
   label: string;
   /** Apply with `planRoute({ ...options, ...change }, exhibitions)`. */
   change: Partial<Pick<DayOptions, 'startTime' | 'visitMinutes' | 'date'>>;
