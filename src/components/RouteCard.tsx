@@ -3,6 +3,7 @@ import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Route } from '../api/types';
+import { useIsRouteOver } from '../hooks/useIsRouteOver';
 import { useLocalNow } from '../hooks/useNow';
 import { formatDate } from '../lib/dates';
 import { formatCount, formatDuration, preventWrapping } from '../lib/format';
@@ -25,15 +26,16 @@ interface RouteCardProps {
 export function RouteCard({ route, action }: RouteCardProps) {
   const navigation = useNavigation();
   const { date: today } = useLocalNow(route.exhibitions[0]?.hall.timeZone);
-  const isPast = route.date < today;
-  const changeSummary = useMemo(
-    () => (isPast ? null : getRouteChanges(route).changeSummary),
+  const isPast = useIsRouteOver(route);
+  // A past route keeps its saved figures.
+  const { plan, changeSummary } = useMemo(
+    () => (isPast ? { plan: route, changeSummary: null } : getRouteChanges(route)),
     [route, isPast],
   );
   const figures = [
     formatDate(route.date).toLowerCase(),
-    formatCount(route.stops.length, 'stop'),
-    formatDuration(route.totalMinutes),
+    formatCount(plan.stops.length, 'stop'),
+    formatDuration(plan.totalMinutes),
   ];
   return (
     <Card>
@@ -62,7 +64,7 @@ export function RouteCard({ route, action }: RouteCardProps) {
         {(route.date <= today || changeSummary !== null) && (
           <TagGroup>
             {isPast && <Tag label="Past" />}
-            {route.date === today && <Tag label="Today" tone="positive" />}
+            {!isPast && route.date === today && <Tag label="Today" tone="positive" />}
             {changeSummary !== null && <Tag label={changeSummary} tone="warning" />}
           </TagGroup>
         )}

@@ -5,7 +5,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { useLocalNow, useNow } from '../../hooks/useNow';
 import { formatCount } from '../../lib/format';
 import { useAppSelector } from '../../store/hooks';
-import { selectRoutes } from '../../store/userData/selectors';
+import { selectRoutes, selectUserRecords } from '../../store/userData/selectors';
 import { selectWalk } from '../../store/walk/walkSlice';
 import { findNextRoute } from './homeSections';
 import { PromptCard } from './PromptCard';
@@ -13,7 +13,7 @@ import { PromptCard } from './PromptCard';
 export function WalkSection() {
   const navigation = useNavigation();
   const walk = useAppSelector(selectWalk);
-  const { date: today } = useLocalNow();
+  const { date: today } = useLocalNow(walk?.exhibitions[0]?.hall.timeZone);
   if (!walk) {
     return null;
   }
@@ -36,7 +36,10 @@ export function WalkSection() {
 }
 
 export function NextRouteSection() {
-  const nextRoute = findNextRoute(useAppSelector(selectRoutes), useNow());
+  const nowMs = useNow();
+  const nextRoute = useAppSelector((state) =>
+    findNextRoute(selectRoutes(state), selectUserRecords(state).saves, nowMs),
+  );
   if (!nextRoute) {
     return null;
   }

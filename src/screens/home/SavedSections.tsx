@@ -11,7 +11,7 @@ import { TextButton } from '../../components/TextButton';
 import { useNow } from '../../hooks/useNow';
 import { useAppSelector } from '../../store/hooks';
 import { selectSavedExhibitions } from '../../store/userData/selectors';
-import { getSavedSuggestions } from './homeSections';
+import { getPlanLabel, getSavedSuggestions } from './homeSections';
 import { PosterStrip } from './PosterStrip';
 import { PromptCard } from './PromptCard';
 
@@ -27,7 +27,8 @@ export function SavedSections() {
 
 const Suggestions = memo(function Suggestions({ saved }: { saved: SavedExhibition[] }) {
   const navigation = useNavigation();
-  const { openToday, endingSoon } = getSavedSuggestions(saved, useNow());
+  const nowMs = useNow();
+  const { openToday, endingSoon } = getSavedSuggestions(saved, nowMs);
 
   const openSavedTab = () => {
     navigation.navigate('Tabs', { screen: 'Saved' });
@@ -54,7 +55,7 @@ const Suggestions = memo(function Suggestions({ saved }: { saved: SavedExhibitio
             ))}
           </DividedList>
           <Button
-            label="Build today’s route"
+            label={getPlanLabel(openToday, nowMs)}
             icon="map-marker-path"
             style={styles.routeButton}
             onPress={() => {

@@ -5,7 +5,7 @@ import {
   buildRoute,
   buildSavedExhibition,
 } from '../../../dev/memory-api/factories';
-import { findNextRoute, getFeedReason, getSavedSuggestions } from './homeSections';
+import { findNextRoute, getFeedReason, getPlanLabel, getSavedSuggestions } from './homeSections';
 
 // 16 January in Seoul, and still 15 January in New York.
 const NOW_MS = Date.parse('2027-01-16T09:00:00+09:00');
@@ -34,10 +34,19 @@ test("uses the hall's date as today", () => {
   expect(openToday).toEqual([exhibition]);
 });
 
+test.each([
+  ['17:15', 'Build today’s route'],
+  ['17:16', 'Plan tomorrow'],
+])('labels the plan button at %s as %p', (time, expected) => {
+  const nowMs = Date.parse(`2027-01-16T${time}:00+09:00`);
+
+  expect(getPlanLabel([buildExhibition()], nowMs)).toBe(expected);
+});
+
 test('finds the earliest route that is not in the past', () => {
   const routes = ['2027-01-20', '2027-01-15', '2027-01-17'].map((date) => buildRoute({ date }));
 
-  expect(findNextRoute(routes, NOW_MS)?.date).toBe('2027-01-17');
+  expect(findNextRoute(routes, {}, NOW_MS)?.date).toBe('2027-01-17');
 });
 
 test.each([

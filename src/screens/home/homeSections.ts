@@ -2,6 +2,7 @@ import { getAvailability } from '@hallway/core';
 
 import type { Exhibition, FeedItem, Route, SavedExhibition } from '../../api/types';
 import { getLocalDateTime } from '../../lib/dates';
+import { canFitVisit, isRouteOver } from '../../lib/routeSchedule';
 import { getEndingTag } from '../../lib/statusTags';
 
 export function getGreeting(time: string): string {
@@ -38,9 +39,22 @@ export function getSavedSuggestions(saved: readonly SavedExhibition[], nowMs: nu
   };
 }
 
-export function findNextRoute(routes: readonly Route[], nowMs: number): Route | undefined {
+/** The label matches the builder's default date. */
+export function getPlanLabel(openToday: readonly Exhibition[], nowMs: number): string {
+  const canVisitToday = openToday.some((exhibition) => {
+    const hallNow = getLocalDateTime(nowMs, exhibition.hall.timeZone);
+    return canFitVisit(exhibition, hallNow.date, hallNow);
+  });
+  return canVisitToday ? 'Build today’s route' : 'Plan tomorrow';
+}
+
+export function findNextRoute(
+  routes: readonly Route[],
+  savesById: Readonly<Record<string, SavedExhibition>>,
+  nowMs: number,
+): Route | undefined {
   const getStart = ({ date, startTime }: Route) => `${date} ${startTime}`;
   return routes
-    .filter(({ date, exhibitions: [first] }) => first && date >= getHallDate(first, nowMs))
+    .filter((route) => !isRouteOver(route, savesById, nowMs))
     .sort((a, b) => getStart(a).localeCompare(getStart(b)))[0];
 }

@@ -11,8 +11,12 @@ function getLastEditTime({ updatedAt, hall }: Exhibition): number {
 
 /** Every exhibition on the device. Of several copies, the most recently edited one is used. */
 export const selectCachedExhibitionsById = createSelector(
-  [selectUserRecords, (state: RootState) => state.recentlyViewed],
-  ({ saves, routes, feed }, { exhibitions, halls, artists }) => {
+  [
+    selectUserRecords,
+    (state: RootState) => state.recentlyViewed,
+    (state: RootState) => state.walk?.exhibitions,
+  ],
+  ({ saves, routes, feed }, { exhibitions, halls, artists }, walkExhibitions) => {
     const copies = [
       ...Object.values(saves).map((saved) => saved.exhibition),
       ...Object.values(routes).flatMap((route) => route.exhibitions),
@@ -20,6 +24,7 @@ export const selectCachedExhibitionsById = createSelector(
       ...Object.values(exhibitions).map((view) => view.record),
       ...Object.values(halls).flatMap((view) => view.record.exhibitions),
       ...Object.values(artists).flatMap((view) => view.record.exhibitions),
+      ...(walkExhibitions ?? []),
     ];
     const exhibitionsById: Record<string, Exhibition> = {};
     for (const copy of copies) {

@@ -14,6 +14,7 @@ import {
   launchSignedIn,
   type TestPhone,
 } from '../../../dev/testing/testPhone';
+import { selectCachedExhibition } from '../catalog/selectors';
 import { selectThemePreference, themePreferenceChanged } from '../preferences/preferencesSlice';
 import { getDayOptions } from '../userData/routes';
 import {
@@ -66,6 +67,7 @@ async function launchWithWalk() {
       routeId: null,
       routeName: 'Saturday',
       options,
+      exhibitions: [exhibition],
       plan,
       checkpoint: { point: options.startPoint, time: options.startTime },
       startedAt: '2027-01-16T01:00:00.000Z',
@@ -106,6 +108,7 @@ test('the version 1 state loads with its queued writes applied', async () => {
     'Slow Light',
   ]);
   expect(phone.select(selectRoutes).map((route) => route.name)).toEqual(['Sunday']);
+  expect(phone.select(selectWalk)?.routeName).toBe('Samcheong');
 });
 
 test('a guest’s preferences survive a restart', async () => {
@@ -124,6 +127,14 @@ test('a walk survives a restart', async () => {
   await phone.launchApp();
 
   expect(phone.select(selectWalk)?.remainingExhibitionIds).toEqual([exhibition.id]);
+});
+
+test('a walk keeps a stop that is neither saved nor on a saved route', async () => {
+  const phone = await launchWithWalk();
+
+  await phone.launchApp();
+
+  expect(phone.select((state) => selectCachedExhibition(state, exhibition.id))).toEqual(exhibition);
 });
 
 test('another account does not see the walk', async () => {

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { dayOptionsSchema } from '../persistence/recordSchemas';
+import { dayOptionsSchema, exhibitionSchema } from '../persistence/recordSchemas';
 
 const finishedStopSchema = v.object({
   exhibitionId: v.string(),
@@ -22,6 +22,8 @@ export const walkSchema = v.object({
   startedAt: v.string(),
   /** The route's options. `breakOptions` becomes null once the break is over. */
   options: dayOptionsSchema,
+  /** Every stop as it was at the start, so that the walk outlives its saves and its route. */
+  exhibitions: v.array(exhibitionSchema),
   /** Where the visitor was last known to be, and since when. */
   checkpoint: checkpointSchema,
   /** In visiting order. */

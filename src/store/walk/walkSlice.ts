@@ -9,7 +9,8 @@ export interface WalkPlan {
   checkpoint: Checkpoint;
 }
 
-type WalkStart = WalkPlan & Pick<Walk, 'routeId' | 'routeName' | 'startedAt' | 'options'>;
+type WalkStart = WalkPlan &
+  Pick<Walk, 'routeId' | 'routeName' | 'startedAt' | 'options' | 'exhibitions'>;
 
 function getSchedule({ stops, scheduledBreak }: WalkPlan['plan']) {
   return {

@@ -7,7 +7,6 @@ import { CardList } from '../../../components/Card';
 import { DetailRow } from '../../../components/DetailRow';
 import { MinutesStepper } from '../../../components/MinutesStepper';
 import { useDateTimePicker } from '../../../hooks/useDateTimePicker';
-import { useLocalNow } from '../../../hooks/useNow';
 import { formatDate } from '../../../lib/dates';
 import { TimeRow } from '../TimeRow';
 import type { DaySettings } from './useDaySettings';
@@ -22,11 +21,10 @@ interface DayCardProps {
 
 export function DayCard({ selection, settings, startPointRow, onOpenMoreOptions }: DayCardProps) {
   const { options, changeSettings } = settings;
-  const today = useLocalNow().date;
   const { openPicker, picker } = useDateTimePicker({
     mode: 'date',
     value: options.date,
-    minimumDate: today,
+    minimumDate: selection.minimumDate,
     onConfirm: selection.changeDate,
   });
   const notices = [...selection.notices, ...settings.notices].filter((notice) => notice !== null);

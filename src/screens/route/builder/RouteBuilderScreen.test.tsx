@@ -44,6 +44,36 @@ test('says that the route is for tomorrow once everything has closed', async () 
   expect(screen.getByText(/so this route is for tomorrow/)).toBeOnTheScreen();
 });
 
+test('does not preselect an exhibition that closes before a visit would end', async () => {
+  const late = buildStop('Late', 600, { weeklyHours: buildWeeklyHours(['10:00', '21:00']) });
+  const { user } = await renderWithSaves([buildStop('Early', 300), late], {
+    time: `${TODAY}T17:50:00+09:00`,
+  });
+
+  await user.press(await findButton(/^Build today.s route/));
+
+  expect(await findButton('Build route · 1 stop')).toBeOnTheScreen();
+});
+
+test('moves to the new day at midnight', async () => {
+  const { device } = await openBuilder([buildStop('Tide Tables', 300)]);
+
+  device.setTime('2027-01-17T00:01:00+09:00');
+
+  expect(await screen.findByText('Sun 17 Jan', {}, { timeout: 10_000 })).toBeOnTheScreen();
+});
+
+test('shows an exhibition that was withdrawn since the last sync as unlisted', async () => {
+  const exhibition = buildStop('Tide Tables', 300);
+  const { user, api } = await renderWithSaves([exhibition]);
+  const buildButton = await findButton(/^Build today.s route/);
+  api.database.exhibitions.set(exhibition.id, { ...exhibition, published: false });
+
+  await user.press(buildButton);
+
+  expect(await screen.findByRole('checkbox', { name: /No longer listed/ })).toBeDisabled();
+});
+
 test('deselects and names an exhibition that is closed on the new date', async () => {
   const { user } = await openBuilder([
     buildStop('Tide Tables', 300),

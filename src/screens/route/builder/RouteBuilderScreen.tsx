@@ -15,6 +15,7 @@ import { formatCount } from '../../../lib/format';
 import type { StackScreenProps } from '../../../navigation/types';
 import { useAppSelector } from '../../../store/hooks';
 import { selectRoute, selectSavedExhibitions } from '../../../store/userData/selectors';
+import { useSyncOnMount } from '../useSyncOnMount';
 import { CandidateList } from './CandidateList';
 import { getCandidates } from './candidates';
 import { DayCard } from './DayCard';
@@ -26,6 +27,7 @@ import { type BuilderInput, useStopSelection } from './useStopSelection';
 const TITLE = 'Route builder';
 
 export function RouteBuilderScreen({ route }: StackScreenProps<'RouteBuilder'>) {
+  useSyncOnMount();
   const { date, sourceRouteId, shouldPreselect = false } = route.params ?? {};
   const savedExhibitions = useAppSelector(selectSavedExhibitions);
   const sourceRoute = useAppSelector((state) =>

@@ -1,10 +1,28 @@
 import { buildExhibition, buildHall } from '../../../../dev/memory-api/factories';
 import { getPointNorth } from '../../../../dev/testing/routeFixtures';
 import type { UserLocation } from '../../../hooks/useUserLocation';
-import { resolveDate, resolveStartPoint, resolveStartTime } from './dayDefaults';
+import { getMinimumDate, resolveDate, resolveStartPoint, resolveStartTime } from './dayDefaults';
 
 const TODAY = '2027-01-16';
 const TOMORROW = '2027-01-17';
+
+describe('when it is still yesterday at an open hall', () => {
+  const yesterday = '2027-01-15';
+  const exhibitions = [buildExhibition()];
+  const getNow = () => ({ date: yesterday, time: '11:00' });
+
+  test('the hall’s date is the default', () => {
+    expect(resolveDate(undefined, exhibitions, TODAY, getNow).value).toBe(yesterday);
+  });
+
+  test('a request for the device’s date is kept', () => {
+    expect(resolveDate(TODAY, exhibitions, TODAY, getNow).value).toBe(TODAY);
+  });
+
+  test('the hall’s date is the minimum', () => {
+    expect(getMinimumDate(exhibitions, TODAY, getNow)).toBe(yesterday);
+  });
+});
 
 describe('resolveDate', () => {
   const resolveAt = (time: string, requestedDate?: string) =>
@@ -19,6 +37,10 @@ describe('resolveDate', () => {
       value: TOMORROW,
       notice: expect.stringContaining('tomorrow'),
     });
+  });
+
+  test('defaults to tomorrow when a visit would end after closing time', () => {
+    expect(resolveAt('17:16').value).toBe(TOMORROW);
   });
 
   test('keeps a requested future date', () => {

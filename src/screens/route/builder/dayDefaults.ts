@@ -10,6 +10,7 @@ import {
 import type { Exhibition, PlacedHall } from '../../../api/types';
 import type { UserLocation } from '../../../hooks/useUserLocation';
 import type { LocalDateTime } from '../../../lib/dates';
+import { canFitVisit } from '../../../lib/routeSchedule';
 import {
   getHallStartPoint,
   getPositionStartPoint,
@@ -29,6 +30,20 @@ export interface Resolved<Value> {
 /** Null leaves the choice to `resolveStartPoint`. */
 export type StartChoice = StartPoint | 'currentLocation' | null;
 
+/** The device's date, or an earlier one on which a hall in another time zone is still open. */
+export function getMinimumDate(
+  exhibitions: readonly Exhibition[],
+  today: string,
+  getNow: LocalClock,
+): string {
+  return exhibitions.reduce((minimumDate, exhibition) => {
+    const hallDate = getNow(exhibition.hall.timeZone).date;
+    const isEarlier = hallDate < minimumDate && isVisitable(exhibition, hallDate, getNow);
+    return isEarlier ? hallDate : minimumDate;
+  }, today);
+}
+
+/** `today` is the device's date. Without a `requestedDate`, each hall's own date counts as today. */
 export function resolveDate(
   requestedDate: string | undefined,
   exhibitions: readonly Exhibition[],
@@ -38,12 +53,24 @@ export function resolveDate(
   if (requestedDate !== undefined && requestedDate > today) {
     return { value: requestedDate, notice: null };
   }
-  if (exhibitions.some((exhibition) => isVisitable(exhibition, today, getNow))) {
+  const hallDates = exhibitions.flatMap((exhibition) => {
+    const hallNow = getNow(exhibition.hall.timeZone);
+    return canFitVisit(exhibition, hallNow.date, hallNow) ? hallNow.date : [];
+  });
+  const [hallDate] = hallDates;
+  if (hallDate !== undefined && requestedDate !== today && !hallDates.includes(today)) {
+    return { value: hallDate, notice: null };
+  }
+  if (
+    exhibitions.some((exhibition) =>
+      canFitVisit(exhibition, today, getNow(exhibition.hall.timeZone)),
+    )
+  ) {
     return { value: today, notice: null };
   }
   return {
     value: addDays(today, 1),
-    notice: 'Nothing you saved is still open today, so this route is for tomorrow.',
+    notice: 'Nothing in your list can still be visited today, so this route is for tomorrow.',
   };
 }
 

@@ -4,10 +4,17 @@ import { useMemo, useState } from 'react';
 import type { Exhibition, Route } from '../../../api/types';
 import { useLocalNow, useNow } from '../../../hooks/useNow';
 import { getLocalDateTime } from '../../../lib/dates';
+import { canFitVisit } from '../../../lib/routeSchedule';
 import { showToast } from '../../../lib/toast';
 import type { Candidate } from './candidates';
-import { resolveDate } from './dayDefaults';
-import { addToSelection, getDeselectionNotice, getPreselection, isVisitable } from './selection';
+import { getMinimumDate, resolveDate } from './dayDefaults';
+import {
+  addToSelection,
+  getDeselectionNotice,
+  getPreselection,
+  isVisitable,
+  type LocalClock,
+} from './selection';
 
 export interface BuilderInput {
   candidates: Candidate[];
@@ -17,6 +24,31 @@ export interface BuilderInput {
 }
 
 export type StopSelection = ReturnType<typeof useStopSelection>;
+
+function getUnvisited(candidates: readonly Candidate[]): Exhibition[] {
+  return candidates.flatMap(({ exhibition, isVisited }) => (isVisited ? [] : exhibition));
+}
+
+/** The picked or default date. It moves forward when that day ends while the builder is open. */
+function useDate({ candidates, requestedDate, shouldPreselect }: BuilderInput, getNow: LocalClock) {
+  const today = useLocalNow().date;
+  const exhibitions = candidates.map(({ exhibition }) => exhibition);
+  const [{ value, notice }, setDate] = useState(() =>
+    resolveDate(
+      requestedDate,
+      shouldPreselect ? getUnvisited(candidates) : exhibitions,
+      today,
+      getNow,
+    ),
+  );
+  const minimumDate = getMinimumDate(exhibitions, today, getNow);
+  return {
+    date: value < minimumDate ? minimumDate : value,
+    minimumDate,
+    dateNotice: value > today ? notice : null,
+    setDate: (date: string) => setDate({ value: date, notice: null }),
+  };
+}
 
 /** What can be selected on `date`, and what is selected at first. A selection changes neither. */
 function useDayCandidates(
@@ -28,10 +60,10 @@ function useDayCandidates(
   return useMemo(() => {
     const getNow = (timeZone: string) => getLocalDateTime(nowMs, timeZone);
     const visitable = candidates.filter(({ exhibition }) => isVisitable(exhibition, date, getNow));
-    const unvisited = visitable.flatMap(({ exhibition, isVisited }) =>
-      isVisited ? [] : exhibition,
+    const fitting = getUnvisited(visitable).filter((exhibition) =>
+      canFitVisit(exhibition, date, getNow(exhibition.hall.timeZone)),
     );
-    const preselection = shouldPreselect ? getPreselection(unvisited, position) : [];
+    const preselection = shouldPreselect ? getPreselection(fitting, position) : [];
     return {
       visitableIds: new Set(visitable.map(({ exhibition }) => exhibition.id)),
       initialIds: sourceRoute?.exhibitionIds ?? preselection.map(({ id }) => id),
@@ -41,14 +73,11 @@ function useDayCandidates(
 
 /** The builder's date, and the exhibitions that are selected for it. */
 export function useStopSelection(input: BuilderInput, position: Coordinates | null) {
-  const { candidates, sourceRoute, requestedDate } = input;
+  const { candidates, sourceRoute } = input;
   const nowMs = useNow();
   const getNow = (timeZone: string) => getLocalDateTime(nowMs, timeZone);
-  const today = useLocalNow().date;
   const exhibitions = candidates.map(({ exhibition }) => exhibition);
-  const [{ value: date, notice: dateNotice }, setDate] = useState(() =>
-    resolveDate(requestedDate, exhibitions, today, getNow),
-  );
+  const { date, minimumDate, dateNotice, setDate } = useDate(input, getNow);
   // Null until the visitor edits the selection, so that a preselection can follow a late position.
   const [pickedIds, setPickedIds] = useState<string[] | null>(null);
   const [deselectionNotice, setDeselectionNotice] = useState<string | null>(null);
@@ -74,7 +103,7 @@ export function useStopSelection(input: BuilderInput, position: Coordinates | nu
   const deselectExhibitions = (removals: Exhibition[]) =>
     setSelected(selected.filter((exhibition) => !removals.includes(exhibition)));
   const changeDate = (nextDate: string) => {
-    setDate({ value: nextDate, notice: null });
+    setDate(nextDate);
     // An unedited source route keeps all its stops, so each returns on a date when it is open.
     if (pickedIds !== null || !sourceRoute) {
       const dropped = selected.filter((exhibition) => !isVisitable(exhibition, nextDate, getNow));
@@ -85,6 +114,7 @@ export function useStopSelection(input: BuilderInput, position: Coordinates | nu
 
   return {
     date,
+    minimumDate,
     notices: [dateNotice, deselectionNotice ?? getDeselectionNotice(unavailable, date)],
     visitableIds,
     initialIds,

@@ -26,10 +26,7 @@ export function RouteAdvice({ itinerary, isAsSaved, changeSummary }: RouteAdvice
           tone={changeSummary === null ? 'positive' : 'warning'}
           title={changeSummary ?? undefined}
           message={improvement ?? undefined}
-          action={{
-            label: isAsSaved ? 'Re-optimize' : 'Best order',
-            onPress: () => optimizeOrder(),
-          }}
+          action={getBannerAction(itinerary, isAsSaved)}
         />
       )}
       {suggestions.length > 0 && (
@@ -46,6 +43,19 @@ export function RouteAdvice({ itinerary, isAsSaved, changeSummary }: RouteAdvice
       )}
     </View>
   );
+}
+
+/** Without a better order, the only choice is to accept the changes. */
+function getBannerAction(itinerary: Itinerary, isAsSaved: boolean) {
+  const { improvement, plan, optimizeOrder, keepScheduledStops } = itinerary;
+  if (improvement !== null) {
+    return { label: isAsSaved ? 'Re-optimize' : 'Best order', onPress: () => optimizeOrder() };
+  }
+  if (plan.stops.length === 0) {
+    return undefined;
+  }
+  const label = ['Use new times', 'Remove stop'][plan.unscheduledStops.length] ?? 'Remove stops';
+  return { label, onPress: keepScheduledStops };
 }
 
 const styles = StyleSheet.create({ advice: { gap: 8, paddingTop: 12, paddingBottom: 4 } });

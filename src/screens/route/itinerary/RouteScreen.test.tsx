@@ -109,6 +109,20 @@ test('flags a stop that is closed that day', async () => {
   expect(screen.getByText('1 stop is closed that day')).toBeOnTheScreen();
 });
 
+test('offers to remove a withdrawn stop when no order is better', async () => {
+  const { user } = await openSavedRoute({ exhibitions: [{ ...near, published: false }, far] });
+
+  await user.press(await findButton('Remove stop'));
+
+  expect(screen.queryByRole('button', { name: /Near/ })).not.toBeOnTheScreen();
+});
+
+test('does not offer to walk today’s route after closing time', async () => {
+  await openSavedRoute({ exhibitions: [near] }, { time: '2027-01-16T21:00:00+09:00' });
+
+  expect(screen.queryByRole('button', { name: 'Start walking' })).not.toBeOnTheScreen();
+});
+
 test('plans a past route for another day with its stops selected', async () => {
   const { user } = await openSavedRoute({ date: '2027-01-09', exhibitions: [near, far] });
 

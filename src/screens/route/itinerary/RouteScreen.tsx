@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { EmptyState } from '../../../components/EmptyState';
 import { Screen } from '../../../components/Screen';
@@ -6,15 +6,15 @@ import { ScreenHeader } from '../../../components/ScreenHeader';
 import { ScreenScrollView } from '../../../components/ScreenScrollView';
 import { UserDataGate } from '../../../components/UserDataGate';
 import type { StackScreenProps } from '../../../navigation/types';
-import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { useAppSelector } from '../../../store/hooks';
 import { getDayOptions } from '../../../store/userData/routes';
 import { selectRoute } from '../../../store/userData/selectors';
-import { syncUserData } from '../../../store/userData/syncThunks';
+import { useSyncOnMount } from '../useSyncOnMount';
 import { RouteView } from './RouteView';
 import type { RouteDraft } from './useItinerary';
 
 export function RouteScreen({ navigation, route: { params } }: StackScreenProps<'Route'>) {
-  const dispatch = useAppDispatch();
+  useSyncOnMount();
   const [routeId, setRouteId] = useState('routeId' in params ? params.routeId : null);
   const [draft, setDraft] = useState<RouteDraft | null>(
     'routeId' in params ? null : { ...params, isOrderKept: false },
@@ -33,11 +33,6 @@ export function RouteScreen({ navigation, route: { params } }: StackScreenProps<
       },
     [savedRoute],
   );
-
-  // The times depend on the halls' current hours.
-  useEffect(() => {
-    void dispatch(syncUserData());
-  }, [dispatch]);
 
   const currentDraft = draft ?? savedDraft ?? submittedDraft;
   if (!currentDraft) {

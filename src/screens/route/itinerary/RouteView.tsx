@@ -27,7 +27,9 @@ export function RouteView({ draft, onChange, ...saveState }: RouteViewProps) {
   const { options, plan, visits, entries } = itinerary;
   const routeName = savedRoute?.name ?? getDefaultRouteName(options.date, visits);
   const { actions, actionSheets } = useRouteActions(itinerary, routeName, saveState);
-  const isPast = options.date < useLocalNow(itinerary.timeZone).date;
+  const today = useLocalNow(itinerary.timeZone).date;
+  // Today's draft keeps its advice, which can move it to another day.
+  const isPast = isAsSaved ? itinerary.isOver : options.date < today;
   const map = useMapContent(itinerary);
   const [isEditingOrder, setIsEditingOrder] = useState(false);
   useAnnouncement(formatAnnouncement(options, plan));

@@ -1,6 +1,7 @@
 import { type DayOptions, getSuggestions, scheduleRoute } from '@hallway/core';
 import { useMemo } from 'react';
 
+import { useIsRouteOver } from '../../../hooks/useIsRouteOver';
 import { useCachedExhibitions } from '../useCachedExhibitions';
 import { formatImprovement } from './routeText';
 import { buildTimeline, getVisits, moveId, sortByPlan } from './timelineEntries';
@@ -20,6 +21,7 @@ export function useItinerary(draft: RouteDraft, onChange: (draft: RouteDraft) =>
   const { options, isOrderKept } = draft;
   const exhibitions = useCachedExhibitions(draft.exhibitionIds);
   const bestPlan = useBestPlan(options, exhibitions, !isOrderKept);
+  const isOver = useIsRouteOver({ ...options, exhibitions });
 
   const result = useMemo(() => {
     const plan = isOrderKept ? scheduleRoute(options, exhibitions) : bestPlan;
@@ -38,10 +40,12 @@ export function useItinerary(draft: RouteDraft, onChange: (draft: RouteDraft) =>
     ...result,
     draft,
     options,
+    isOver,
     timeZone: exhibitions[0]?.hall.timeZone,
     setDraft: onChange,
     moveStop: (id: string, offset: 1 | -1) => keepOrder(moveId(orderedIds, id, offset)),
     removeStop: (id: string) => keepOrder(orderedIds.filter((otherId) => otherId !== id)),
+    keepScheduledStops: () => keepOrder(result.visits.map(({ exhibition }) => exhibition.id)),
     changeOptions: (changes: Partial<DayOptions>) =>
       onChange({ ...draft, options: { ...options, ...changes } }),
     optimizeOrder: (changes?: Partial<DayOptions>) =>

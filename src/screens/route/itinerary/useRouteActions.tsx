@@ -18,32 +18,36 @@ export interface SaveState {
 
 /** The route's buttons. The caller renders `actionSheets`. */
 export function useRouteActions(itinerary: Itinerary, routeName: string, saveState: SaveState) {
-  const { options, visits, timeZone } = itinerary;
+  const { options, visits, timeZone, isOver } = itinerary;
   const { savedRoute, isAsSaved, onSaved } = saveState;
   const navigation = useNavigation();
   const today = useLocalNow(timeZone).date;
   const { startSaving, savingSheets } = useRouteSaving(itinerary, savedRoute, onSaved);
   const routeId = savedRoute?.id ?? null;
-  const { walkAction, replaceWalkSheet } = useWalkStart(itinerary, { routeId, routeName });
+  const { isWalkingThisRoute, walkAction, replaceWalkSheet } = useWalkStart(itinerary, {
+    routeId,
+    routeName,
+  });
 
   const saveAction: ButtonProps = {
     label: savedRoute ? 'Save changes' : 'Save route',
     isDisabled: visits.length === 0,
     onPress: startSaving,
   };
+  const canStartWalk = visits.length > 0 && !isOver;
+  const canWalk = options.date === today && (canStartWalk || isWalkingThisRoute);
   const otherDayAction: ButtonProps = {
     label: 'Plan for another day',
-    variant: options.date < today ? 'primary' : 'secondary',
+    variant: isOver && !canWalk ? 'primary' : 'secondary',
     onPress: () =>
       navigation.navigate('RouteBuilder', {
         sourceRouteId: savedRoute?.id,
         date: addDays(options.date, 1),
       }),
   };
-  const walkActions: ButtonProps[] =
-    visits.length > 0 && options.date === today
-      ? [{ ...walkAction, icon: 'walk', variant: isAsSaved ? 'primary' : 'secondary' }]
-      : [];
+  const walkActions: ButtonProps[] = canWalk
+    ? [{ ...walkAction, icon: 'walk', variant: isAsSaved ? 'primary' : 'secondary' }]
+    : [];
 
   return {
     actions: isAsSaved ? [otherDayAction, ...walkActions] : [...walkActions, saveAction],

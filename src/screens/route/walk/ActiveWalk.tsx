@@ -12,6 +12,7 @@ import { BreakStep, NextStop } from './CurrentStep';
 import { HallRows } from './HallRows';
 import { LaterStops } from './LaterStops';
 import { ProgressSegments } from './ProgressSegments';
+import type { DoubleTapGuard } from './useDoubleTapGuard';
 import { useWalkActions } from './useWalkActions';
 import { type ActiveWalkProps, useWalkSituation } from './useWalkSituation';
 import { WalkHeader } from './WalkHeader';
@@ -20,7 +21,10 @@ import { getPaceNotice } from './walkText';
 
 const PANEL_HEIGHT = 450;
 
-export function ActiveWalk(props: ActiveWalkProps) {
+export function ActiveWalk({
+  guardPress,
+  ...props
+}: ActiveWalkProps & { guardPress: DoubleTapGuard }) {
   const { walk, nextExhibition, laterExhibitions } = props;
   const situation = useWalkSituation(props);
   const progress = getWalkProgress(situation);
@@ -44,16 +48,22 @@ export function ActiveWalk(props: ActiveWalkProps) {
       actions={
         breakEndTime === null ? (
           [
-            <Button key="skip" variant="secondary" label="Skip" onPress={actions.skipStop} />,
+            <Button
+              key="skip"
+              variant={nextExhibition.published ? 'secondary' : 'primary'}
+              label="Skip"
+              onPress={guardPress(actions.skipStop)}
+            />,
             <Button
               key="visit"
+              variant={nextExhibition.published ? 'primary' : 'secondary'}
               icon="check"
               label="Mark as visited"
-              onPress={actions.completeStop}
+              onPress={guardPress(actions.completeStop)}
             />,
           ]
         ) : (
-          <Button icon="walk" label="End break" onPress={actions.endBreak} />
+          <Button icon="walk" label="End break" onPress={guardPress(actions.endBreak)} />
         )
       }
     >

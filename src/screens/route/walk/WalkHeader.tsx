@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { IconButton } from '../../../components/IconButton';
-import { OfflineMapNotice } from '../../../components/map/MapNotice';
+import { MapNotice } from '../../../components/map/MapNotice';
 import { selectIsOffline } from '../../../store/connectivity/connectivitySlice';
 import { useAppSelector } from '../../../store/hooks';
 
@@ -11,7 +11,7 @@ export function WalkHeader() {
   return (
     <>
       <IconButton icon="close" label="Close walking mode" onPress={() => navigation.goBack()} />
-      {isOffline && <OfflineMapNotice />}
+      {isOffline && <MapNotice icon="cloud-off-outline" text="Offline" />}
     </>
   );
 }

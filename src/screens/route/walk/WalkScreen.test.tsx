@@ -18,6 +18,17 @@ async function startWalk(overrides: Partial<Route> = {}, time = '10:00') {
   return app;
 }
 
+/** Withdraws `first` during a walk. The app syncs when it reconnects. */
+async function startWalkAndWithdrawStop() {
+  const app = await startWalk();
+  await app.setDeviceState({ isConnected: false });
+  const { exhibitions, createTimestamp } = app.api.database;
+  exhibitions.set(first.id, { ...first, published: false, updatedAt: createTimestamp() });
+  await app.setDeviceState({ isConnected: true });
+  await screen.findByText('“First” was withdrawn.');
+  return app;
+}
+
 function findHeading(name: string) {
   return screen.findByRole('heading', { name });
 }
@@ -87,8 +98,9 @@ test('continues at the same stop after a restart', async () => {
 });
 
 test('summarizes the day after the last stop', async () => {
-  const { user } = await startWalk();
+  const { user, device } = await startWalk();
   await user.press(await findButton('Mark as visited'));
+  device.setTime(`${TODAY}T11:00:00+09:00`);
 
   await user.press(await findButton('Skip'));
 
@@ -102,6 +114,7 @@ test('ends the walk when its summary is closed', async () => {
 
   await user.press(await findButton('Done'));
 
+  await user.press(await findButton('Back'));
   await user.press(await screen.findByRole('tab', { name: 'Home' }));
   expect(screen.queryByRole('button', { name: 'See your day' })).not.toBeOnTheScreen();
 });
@@ -114,4 +127,57 @@ test('shows a walk from an earlier day as ended', async () => {
   await user.press(await findButton(/^(Continue walking|See your day)/));
 
   expect(await findHeading('This walk has ended')).toBeOnTheScreen();
+});
+
+test('finishes one stop on a double tap', async () => {
+  const { user, device } = await startWalk();
+  const { clock } = device.services;
+  jest.spyOn(clock, 'getTime').mockReturnValue(clock.getTime());
+  await user.press(await findButton('Mark as visited'));
+
+  await user.press(await findButton('Mark as visited'));
+
+  expect(screen.getByText('next · stop 2 of 2')).toBeOnTheScreen();
+});
+
+test('shows no pace for a withdrawn stop', async () => {
+  await startWalkAndWithdrawStop();
+
+  expect(screen.queryByText('On time')).not.toBeOnTheScreen();
+});
+
+test('can be continued from its route after a stop is withdrawn', async () => {
+  const { user } = await startWalkAndWithdrawStop();
+
+  await user.press(await findButton('Close walking mode'));
+
+  expect(await findButton('Continue walking')).toBeOnTheScreen();
+});
+
+test('returns from the summary to the route with its unsaved changes', async () => {
+  const { user } = await openSavedRoute({ exhibitions: [second, first] });
+  await user.press(await findButton('Re-optimize'));
+  await user.press(await findButton('Start walking'));
+  await user.press(await findButton('Finish walk now'));
+
+  await user.press(await findButton('Done'));
+
+  expect(await findButton('Save changes')).toBeOnTheScreen();
+});
+
+test('plans a walk without visits for another day', async () => {
+  const { user } = await startWalk();
+  await user.press(await findButton('Finish walk now'));
+
+  await user.press(await findButton('Plan for another day'));
+
+  expect(await findButton('Build route · 2 stops')).toBeOnTheScreen();
+});
+
+test('says that it is offline', async () => {
+  const { setDeviceState } = await startWalk();
+
+  await setDeviceState({ isConnected: false });
+
+  expect(await screen.findByText('Offline')).toBeOnTheScreen();
 });

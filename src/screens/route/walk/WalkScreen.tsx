@@ -9,12 +9,15 @@ import { selectWalk } from '../../../store/walk/walkSlice';
 import { useCachedExhibitions } from '../useCachedExhibitions';
 import { getWalkExhibitionIds } from '../walkExhibitionIds';
 import { ActiveWalk } from './ActiveWalk';
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 import { WalkSummary } from './WalkSummary';
 
 export function WalkScreen({ navigation }: StackScreenProps<'Walk'>) {
   const walk = useAppSelector(selectWalk);
   const exhibitions = useCachedExhibitions(walk ? getWalkExhibitionIds(walk) : []);
   const today = useLocalNow(exhibitions[0]?.hall.timeZone).date;
+  // Each step's buttons, and the summary's, appear where the previous step's were.
+  const guardPress = useDoubleTapGuard();
 
   if (!walk) {
     return (
@@ -34,9 +37,14 @@ export function WalkScreen({ navigation }: StackScreenProps<'Walk'>) {
     walk.remainingExhibitionIds.includes(id),
   );
   if (!nextExhibition || walk.options.date < today) {
-    return <WalkSummary walk={walk} exhibitions={exhibitions} />;
+    return <WalkSummary walk={walk} exhibitions={exhibitions} guardPress={guardPress} />;
   }
   return (
-    <ActiveWalk walk={walk} nextExhibition={nextExhibition} laterExhibitions={laterExhibitions} />
+    <ActiveWalk
+      walk={walk}
+      nextExhibition={nextExhibition}
+      laterExhibitions={laterExhibitions}
+      guardPress={guardPress}
+    />
   );
 }

@@ -1,3 +1,4 @@
+import { addDays } from '@hallway/core';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +12,7 @@ import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { formatDate } from '../../../lib/dates';
 import { formatDistance, formatDuration } from '../../../lib/format';
 import type { StatusTag } from '../../../lib/statusTags';
+import type { StackScreenProps } from '../../../navigation/types';
 import { useAppDispatch } from '../../../store/hooks';
 import type { FinishedStop, Walk } from '../../../store/walk/walkSchema';
 import { walkEnded } from '../../../store/walk/walkSlice';
@@ -18,6 +20,7 @@ import { MapPanelLayout } from '../MapPanelLayout';
 import { getRouteBounds } from '../routeGeometry';
 import { Totals } from '../Totals';
 import { getDaySummary } from './daySummary';
+import type { DoubleTapGuard } from './useDoubleTapGuard';
 import { WalkHeader } from './WalkHeader';
 import { WalkStopRow } from './WalkStopRow';
 
@@ -32,12 +35,13 @@ const OUTCOME_TAGS: Record<FinishedStop['outcome'], StatusTag> = {
 interface WalkSummaryProps {
   walk: Walk;
   exhibitions: Exhibition[];
+  guardPress: DoubleTapGuard;
 }
 
 /** Leaving this screen in any way ends the walk. */
-export function WalkSummary({ walk, exhibitions }: WalkSummaryProps) {
+export function WalkSummary({ walk, exhibitions, guardPress }: WalkSummaryProps) {
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
+  const navigation = useNavigation<StackScreenProps<'Walk'>['navigation']>();
   const { stops, visited, totalMinutes, totalMeters } = getDaySummary(walk, exhibitions);
   const { startPoint, date } = walk.options;
   const isUnfinished = walk.remainingExhibitionIds.length > 0;
@@ -49,6 +53,11 @@ export function WalkSummary({ walk, exhibitions }: WalkSummaryProps) {
     () => navigation.addListener('beforeRemove', () => dispatch(walkEnded())),
     [navigation, dispatch],
   );
+  const planAnotherDay = () =>
+    navigation.replace('RouteBuilder', {
+      sourceRouteId: walk.routeId ?? undefined,
+      date: addDays(date, 1),
+    });
 
   return (
     <MapPanelLayout
@@ -59,12 +68,17 @@ export function WalkSummary({ walk, exhibitions }: WalkSummaryProps) {
       }}
       defaultPanelHeight={PANEL_HEIGHT}
       header={<WalkHeader />}
-      actions={
-        <Button
-          label="Done"
-          onPress={() => navigation.navigate('Tabs', undefined, { pop: true })}
-        />
-      }
+      actions={[
+        visited.length === 0 && (
+          <Button
+            key="plan"
+            variant="secondary"
+            label="Plan for another day"
+            onPress={guardPress(planAnotherDay)}
+          />
+        ),
+        <Button key="done" label="Done" onPress={guardPress(() => navigation.goBack())} />,
+      ]}
     >
       <View style={styles.content}>
         <View>
@@ -82,7 +96,7 @@ export function WalkSummary({ walk, exhibitions }: WalkSummaryProps) {
             ]}
           />
         ) : (
-          <Text color="textSecondary">Nothing was marked as visited. Plan it for another day.</Text>
+          <Text color="textSecondary">Nothing was marked as visited.</Text>
         )}
         <Divider />
         {stops.map(({ exhibition, outcome }) => (

@@ -29,9 +29,10 @@ function buildSituation(situationOptions: SituationOptions): WalkSituation {
   const checkpoint = arrivalTime
     ? { point: { ...getPointNorth(300), label: 'First' }, time: arrivalTime }
     : { point: START_POINT, time: '10:00' };
-  const plan = scheduleRoute(options, [first, laterExhibition]);
+  const exhibitions = [first, laterExhibition];
+  const plan = scheduleRoute(options, exhibitions);
   const start = { routeId: null, routeName: 'Walk', startedAt: '', options, plan, checkpoint };
-  const walk = walkSlice.reducer(null, walkStarted(start))!;
+  const walk = walkSlice.reducer(null, walkStarted({ ...start, exhibitions }))!;
   return { walk, nextExhibition: first, laterExhibitions: [laterExhibition], position, time };
 }
 

@@ -28,11 +28,15 @@ export function getPaceNotice(
     return { title, message: 'Every stop still fits.', tone };
   }
   const exhibition = exhibitions.find(({ id }) => id === firstUnscheduledStop.exhibitionId);
-  const warning = `“${exhibition?.title ?? ''}” won’t fit. ${firstUnscheduledStop.reason}.`;
   const otherWarning =
     otherUnscheduledStops.length > 0
-      ? ` ${formatCount(otherUnscheduledStops.length, 'more stop')} won’t fit either.`
+      ? ` ${formatCount(otherUnscheduledStops.length, 'more stop')} won’t fit.`
       : '';
+  if (exhibition?.published === false) {
+    const message = `“${exhibition.title}” was withdrawn.${otherWarning}`;
+    return { title: STATUS_LABELS.unlisted, message, tone: 'error' };
+  }
+  const warning = `“${exhibition?.title ?? ''}” won’t fit. ${firstUnscheduledStop.reason}.`;
   return { title, message: warning + otherWarning, tone: 'error' };
 }
 
