@@ -82,11 +82,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 8,
-    paddingHorizontal: 16,
+    paddingHorizontal: 14,
     paddingVertical: 6,
     borderRadius: RADII.extraLarge,
     borderWidth: 1,
   },
-  compact: { minHeight: MIN_TARGET_SIZE, gap: 6, paddingHorizontal: 14 },
+  compact: { minHeight: MIN_TARGET_SIZE, gap: 6 },
   label: { flexShrink: 1 },
 });

@@ -27,7 +27,13 @@ export function Skeleton({
   }, [opacity]);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (
-    <Animated.View accessible role="progressbar" aria-label="Loading" style={[style, pulseStyle]}>
+    <Animated.View
+      accessible
+      tabIndex={0}
+      role="progressbar"
+      aria-label="Loading"
+      style={[style, pulseStyle]}
+    >
       {children}
     </Animated.View>
   );
