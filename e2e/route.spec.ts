@@ -112,5 +112,5 @@ test('a stop that was withdrawn is flagged when the route reopens', async ({
   await reopenRoute(page, 'Saturday');
 
   await expect(page.getByRole('button', { name: /^No longer listed, The Low Sun/ })).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Remove stop' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Re-optimize' })).toBeVisible();
 });

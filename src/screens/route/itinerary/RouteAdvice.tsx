@@ -45,17 +45,14 @@ export function RouteAdvice({ itinerary, isAsSaved, changeSummary }: RouteAdvice
   );
 }
 
-/** Without a better order, the only choice is to accept the changes. */
+/** Without a better order, optimizing keeps the saved order and drops the stops that do not fit. */
 function getBannerAction(itinerary: Itinerary, isAsSaved: boolean) {
   const { improvement, plan, optimizeOrder, keepScheduledStops } = itinerary;
+  const label = isAsSaved ? 'Re-optimize' : 'Best order';
   if (improvement !== null) {
-    return { label: isAsSaved ? 'Re-optimize' : 'Best order', onPress: () => optimizeOrder() };
+    return { label, onPress: () => optimizeOrder() };
   }
-  if (plan.stops.length === 0) {
-    return undefined;
-  }
-  const label = ['Use new times', 'Remove stop'][plan.unscheduledStops.length] ?? 'Remove stops';
-  return { label, onPress: keepScheduledStops };
+  return plan.stops.length > 0 ? { label, onPress: keepScheduledStops } : undefined;
 }
 
 const styles = StyleSheet.create({ advice: { gap: 8, paddingTop: 12, paddingBottom: 4 } });

@@ -109,10 +109,10 @@ test('flags a stop that is closed that day', async () => {
   expect(screen.getByText('1 stop is closed that day')).toBeOnTheScreen();
 });
 
-test('offers to remove a withdrawn stop when no order is better', async () => {
+test('drops a withdrawn stop on Re-optimize when no order is better', async () => {
   const { user } = await openSavedRoute({ exhibitions: [{ ...near, published: false }, far] });
 
-  await user.press(await findButton('Remove stop'));
+  await user.press(await findButton('Re-optimize'));
 
   expect(screen.queryByRole('button', { name: /Near/ })).not.toBeOnTheScreen();
 });
