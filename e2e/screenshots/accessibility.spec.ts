@@ -19,20 +19,21 @@ async function findViolations(page: Page): Promise<string[]> {
 }
 
 function findSmallTargets(page: Page): Promise<string[]> {
-  return page
-    .locator(TARGET_SELECTOR)
-    .filter({ visible: true })
-    .evaluateAll(
-      (elements: HTMLElement[], minSize) =>
-        elements
-          .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < minSize)
-          .map(
-            ({ ariaLabel, textContent, offsetWidth, offsetHeight }) =>
-              `${ariaLabel ?? textContent}: ${offsetWidth}x${offsetHeight}`,
-          ),
-      MIN_TARGET_SIZE,
-    );
+  return page.locator(TARGET_SELECTOR).evaluateAll(
+    (elements: HTMLElement[], minSize) =>
+      elements
+        .filter((element) => element.checkVisibility())
+        .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < minSize)
+        .map(
+          ({ ariaLabel, textContent, offsetWidth, offsetHeight }) =>
+            `${ariaLabel ?? textContent}: ${offsetWidth}x${offsetHeight}`,
+        ),
+    MIN_TARGET_SIZE,
+  );
 }
+
+// Content overflows and targets shrink on the smallest phone first.
+test.use({ viewport: { width: 320, height: 640 } });
 
 for (const scene of ALL_SCENES.filter(({ isAudited }) => isAudited)) {
   test(`${scene.name} is accessible`, async ({ page, openScene }) => {

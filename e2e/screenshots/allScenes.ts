@@ -9,6 +9,7 @@ import { NEARBY_SCENES } from './scenes/nearby';
 import { ROUTE_SCENES } from './scenes/route';
 import { SAVED_SCENES } from './scenes/saved';
 import { SEARCH_SCENES } from './scenes/search';
+import { WALK_SCENES } from './scenes/walk';
 
 export const ALL_SCENES: Scene[] = [
   ...HOME_SCENES,
@@ -17,6 +18,7 @@ export const ALL_SCENES: Scene[] = [
   ...DETAIL_SCENES,
   ...SAVED_SCENES,
   ...ROUTE_SCENES,
+  ...WALK_SCENES,
   ...COLLECTION_SCENES,
   ...ACCOUNT_SCENES,
   ...EDITOR_CONSOLE_SCENES,

@@ -6,6 +6,11 @@ import type { Device } from '../support/device';
 type RecordType = 'exhibition' | 'artist' | 'hall';
 type ControlRole = 'button' | 'tab' | 'checkbox' | 'radio' | 'switch';
 
+interface Point {
+  x: number;
+  y: number;
+}
+
 /** The steps that scenes are written in. A string names a control exactly. */
 export class SceneDriver {
   constructor(
@@ -32,6 +37,14 @@ export class SceneDriver {
 
   async fillSearchField(text: string): Promise<void> {
     await this.page.getByRole('searchbox').last().fill(text);
+  }
+
+  async drag(from: Point, to: Point): Promise<void> {
+    const { mouse } = this.page;
+    await mouse.move(from.x, from.y);
+    await mouse.down();
+    await mouse.move(to.x, to.y, { steps: 10 });
+    await mouse.up();
   }
 
   /** Follows the link of the first demo record that matches `query`. */

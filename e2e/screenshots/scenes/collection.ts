@@ -72,6 +72,7 @@ export const COLLECTION_SCENES: Scene[] = [
     account: 'visitor',
     pendingPaths: USER_DATA_PATHS,
     open: (app) => app.openTab('Collection'),
+    isAudited: true,
   },
   {
     name: 'collection/error',

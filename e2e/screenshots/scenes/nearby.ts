@@ -28,6 +28,15 @@ export const NEARBY_SCENES: Scene[] = [
     expectedText: 'show all',
   },
   {
+    name: 'nearby/moved',
+    open: async (app) => {
+      await app.openTab('Nearby');
+      await app.waitForText(/exhibitions open today/);
+      await app.drag({ x: 300, y: 170 }, { x: 180, y: 170 });
+    },
+    expectedText: 'Search this area',
+  },
+  {
     name: 'nearby/districts',
     open: (app) => app.openTab('Nearby', 'districts'),
     expectedText: 'Cheongdam',

@@ -4,7 +4,7 @@ import type { SceneDriver } from '../sceneDriver';
 /** Open seven days a week. The last one is too far to walk to. */
 const STOP_TITLES = ['The Low Sun', 'Tide Tables', 'Last Tenants', 'Noon, Again'];
 
-async function selectStops(app: SceneDriver): Promise<void> {
+export async function selectStops(app: SceneDriver): Promise<void> {
   await app.openTab('Saved', 'Plan this day');
   for (const title of STOP_TITLES.toReversed()) {
     await app.press(new RegExp(`^${title}`), 'checkbox');
@@ -12,15 +12,9 @@ async function selectStops(app: SceneDriver): Promise<void> {
   await app.page.getByRole('button', { name: /^Date/ }).scrollIntoViewIfNeeded();
 }
 
-async function buildRoute(app: SceneDriver): Promise<void> {
+export async function buildRoute(app: SceneDriver): Promise<void> {
   await selectStops(app);
   await app.press(/^Build route/);
-}
-
-async function startWalk(app: SceneDriver): Promise<void> {
-  await buildRoute(app);
-  await app.press('Start walking');
-  await app.waitForText('Mark as visited');
 }
 
 export const ROUTE_SCENES: Scene[] = [
@@ -146,46 +140,5 @@ export const ROUTE_SCENES: Scene[] = [
     account: 'visitor',
     open: (app) => app.openTab('Collection', /^Boiler Room afternoon/),
     expectedText: 'Plan for another day',
-  },
-  {
-    name: 'walk/content',
-    account: 'visitor',
-    open: startWalk,
-    expectedText: 'On time',
-    isAudited: true,
-  },
-  {
-    name: 'walk/late-offline',
-    account: 'visitor',
-    open: async (app) => {
-      await startWalk(app);
-      await app.device.setTime('14:30');
-      await app.disconnectAfter('Replan from here');
-    },
-    expectedText: /behind$/,
-  },
-  {
-    name: 'walk/summary',
-    account: 'visitor',
-    open: async (app) => {
-      await startWalk(app);
-      await app.device.setTime('12:10');
-      await app.press('Mark as visited');
-      await app.waitForUndoToast();
-      await app.device.setTime('12:15');
-      await app.press('Finish walk now');
-    },
-    expectedText: 'That was your day',
-    isAudited: true,
-  },
-  {
-    name: 'home/walk-in-progress',
-    account: 'visitor',
-    open: async (app) => {
-      await startWalk(app);
-      await app.press('Close walking mode');
-      await app.device.restartApp();
-    },
-    expectedText: 'Continue walking',
   },
 ];

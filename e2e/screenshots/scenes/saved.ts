@@ -1,4 +1,4 @@
-import { type Scene, USER_DATA_PATHS } from '../scene';
+import { LONG_TITLE_PREFIX, type Scene, USER_DATA_PATHS } from '../scene';
 
 export const SAVED_SCENES: Scene[] = [
   {
@@ -15,6 +15,19 @@ export const SAVED_SCENES: Scene[] = [
     open: (app) => app.openTab('Saved', 'Options for Tide Tables'),
     expectedText: 'Mark as visited',
     isAudited: true,
+  },
+  {
+    name: 'saved/overflow',
+    account: 'visitor',
+    open: async (app) => {
+      await app.openTab('Saved');
+      await app.openRecord('exhibition', LONG_TITLE_PREFIX);
+      await app.press('Add exhibition');
+      await app.press('Back');
+      await app.press(/^Visited and ended/);
+    },
+    expectedText: 'Forty Stairwells',
+    isLong: true,
   },
   {
     name: 'saved/empty',
