@@ -11,7 +11,7 @@ import { Provider } from 'react-redux';
 import { ToastHost } from './components/ToastHost';
 import { NowProvider } from './hooks/useNow';
 import { AppNavigation } from './navigation/AppNavigation';
-import { type Services,ServicesContext, useServices } from './services/services';
+import { type Services, ServicesContext, useServices } from './services/services';
 import { useAppSelector } from './store/hooks';
 import { selectThemePreference } from './store/preferences/preferencesSlice';
 import { selectIsHydrated } from './store/session/sessionSlice';

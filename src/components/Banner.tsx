@@ -1,6 +1,6 @@
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { type Tone,TONE_COLORS } from '../theme/colors';
+import { type Tone, TONE_COLORS } from '../theme/colors';
 import { RADII } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
 import { Button } from './Button';

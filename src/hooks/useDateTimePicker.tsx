@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { type DateTimePickerProps,useServices } from '../services/services';
+import { type DateTimePickerProps, useServices } from '../services/services';
 
 type PickerOptions = Omit<DateTimePickerProps, 'isVisible' | 'onCancel'>;
 

@@ -9,7 +9,7 @@ import {
   type MapApp,
 } from '../lib/mapApps';
 import { showToast } from '../lib/toast';
-import { type LinkService,useServices } from '../services/services';
+import { type LinkService, useServices } from '../services/services';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import {
   preferredMapAppChanged,

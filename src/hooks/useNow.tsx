@@ -1,8 +1,8 @@
-import { createContext, type ReactNode,useContext, useEffect, useMemo, useState } from 'react';
+import { createContext, type ReactNode, useContext, useEffect, useMemo, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { getLocalDateTime, type LocalDateTime } from '../lib/dates';
-import { type Clock,useServices } from '../services/services';
+import { type Clock, useServices } from '../services/services';
 
 const MINUTE_MS = 60_000;
 const POLL_INTERVAL_MS = 2000;

@@ -1,5 +1,5 @@
 import { showToast } from '../lib/toast';
-import { type Services,useServices } from '../services/services';
+import { type Services, useServices } from '../services/services';
 
 /** Opens the system share sheet, and tells the user when that fails. */
 export function useShareText(): (content: Parameters<Services['shareText']>[0]) => void {

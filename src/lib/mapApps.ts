@@ -1,4 +1,4 @@
-import { type Bounds, type Coordinates,isInBounds } from '@hallway/core';
+import { type Bounds, type Coordinates, isInBounds } from '@hallway/core';
 import { Platform } from 'react-native';
 
 export const MAP_APPS = ['platform', 'naver', 'kakao'] as const;

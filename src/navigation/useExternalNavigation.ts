@@ -1,7 +1,7 @@
-import { type NavigationContainerRef,StackActions } from '@react-navigation/native';
+import { type NavigationContainerRef, StackActions } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { type DeepLinkTarget,parseDeepLink } from '../lib/deepLinks';
+import { type DeepLinkTarget, parseDeepLink } from '../lib/deepLinks';
 import { showToast } from '../lib/toast';
 import { useServices } from '../services/services';
 import type { RootStackParamList } from './types';

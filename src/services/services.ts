@@ -1,4 +1,4 @@
-import { type ComponentType,createContext, useContext } from 'react';
+import { type ComponentType, createContext, useContext } from 'react';
 
 import type { ColorScheme } from '../theme/colors';
 import type { LocationService } from './location';
