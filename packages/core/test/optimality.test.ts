@@ -70,6 +70,8 @@ describe('on generated days with every option', { timeout: 60_000 }, () => {
         if (kind === 'laterStart') {
           expect(changedPlan.stops).toHaveLength(plan.stops.length);
           expect(changedPlan.totalMinutes).toBeLessThan(plan.totalMinutes);
+        } else if (kind === 'morningStart') {
+          expect(changedPlan.stops.length).toBeGreaterThan(plan.stops.length);
         } else {
           expect(changedPlan.stops).toHaveLength(exhibitions.length);
         }

@@ -25,6 +25,9 @@ interface RecordFormOptions<Stored, Values extends FieldValues, Input> extends S
 type SubmitResult<Stored, Values> =
   SaveResult<Stored, Values> | { status: 'invalid'; fieldName: string };
 
+/** Each field announces its own error as it appears, which would interrupt an earlier summary. */
+const SUMMARY_DELAY_MS = 300;
+
 export interface RecordForm<Stored, Values extends FieldValues> {
   form: UseFormReturn<Values>;
   definition: FormDefinition<Stored, Values>;
@@ -46,7 +49,8 @@ export function useRecordForm<Stored extends VersionedRecord, Values extends Fie
 
   function reportInvalidField(name: Path<Values>) {
     setSubmitResult({ status: 'invalid', fieldName: name });
-    AccessibilityInfo.announceForAccessibility(`Not saved. Check ${definition.fieldLabels[name]}.`);
+    const summary = `Not saved. Check ${definition.fieldLabels[name]}.`;
+    setTimeout(() => AccessibilityInfo.announceForAccessibility(summary), SUMMARY_DELAY_MS);
   }
 
   function reportFirstError(errors: FieldErrors<Values>) {
