@@ -17,6 +17,8 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  // The labels share one line, which must fit a phone that is 320 wide.
+  const maxFontScale = segments.length > 3 ? 1.1 : 1.3;
   return (
     <View role="tablist" style={styles.track}>
       {segments.map((segment) => {
@@ -36,7 +38,7 @@ export function SegmentedControl<Value extends string>({
               variant="label"
               color={isSelected ? 'primary' : 'text'}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={maxFontScale}
             >
               {segment.label}
             </Text>

@@ -17,7 +17,12 @@ const TOAST_CONFIG: ToastConfig = {
 /** Toasts appear in the host that mounted last. `extraOffset` clears a floating button. */
 export function ToastHost({ extraOffset = 0 }: { extraOffset?: number }) {
   const bottomOffset = useTabBarPadding() + extraOffset;
-  return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottomOffset} />;
+  const styles = useStyles();
+  return (
+    <View style={styles.host}>
+      <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottomOffset} />
+    </View>
+  );
 }
 
 function ToastMessage({ message, isError, action }: ToastContent) {
@@ -44,6 +49,8 @@ function ToastMessage({ message, isError, action }: ToastContent) {
 }
 
 const useStyles = createStylesHook((colors) => ({
+  // Clips the hidden toast, which lies below the bottom edge.
+  host: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'box-none' },
   toast: {
     alignSelf: 'stretch',
     minHeight: BUTTON_HEIGHT,
