@@ -16,7 +16,7 @@ export type Weekday = 0 | 1 | 2 | 3 | 4 | 5 | 6;
 export const WEEKDAYS: readonly Weekday[] = [0, 1, 2, 3, 4, 5, 6];
 
 /** `HH:mm` from 00:00 to 23:59. */
-export const TIME_PATTERN = /^([01]\d|2[0-3]):[0-5]\d$/;
+const TIME_PATTERN = /^([01]\d|2[0-3]):[0-5]\d$/;
 
 const DATE_PATTERN = /^[1-9]\d{3}-\d{2}-\d{2}$/;
 const MILLISECONDS_PER_DAY = MINUTES_PER_DAY * 60_000;

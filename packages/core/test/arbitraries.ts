@@ -10,7 +10,7 @@ function createTimeArbitrary(firstHour: number, lastHour: number): fc.Arbitrary<
 }
 
 /** Absent in about three of four values. */
-function createRareArbitrary<T>(arbitrary: fc.Arbitrary<T>): fc.Arbitrary<T | null> {
+function createNullableArbitrary<T>(arbitrary: fc.Arbitrary<T>): fc.Arbitrary<T | null> {
   return fc.oneof({ weight: 3, arbitrary: fc.constant(null) }, { weight: 1, arbitrary });
 }
 
@@ -25,9 +25,9 @@ const stopArbitrary = fc.record({
   hours: fc.tuple(createTimeArbitrary(9, 14), createTimeArbitrary(15, 20)),
   lastAdmissionMinutes: fc.constantFrom(0, 0, 30, 90),
   isClosed: fc.integer({ min: 1, max: 20 }).map((value) => value === 20),
-  visitMinutes: createRareArbitrary(fc.integer({ min: 15, max: 180 })),
-  isMustSee: createRareArbitrary(fc.constant(true)),
-  entryTime: createRareArbitrary(fc.option(createTimeArbitrary(10, 18), { freq: 2 })),
+  visitMinutes: createNullableArbitrary(fc.integer({ min: 15, max: 180 })),
+  isMustSee: createNullableArbitrary(fc.constant(true)),
+  entryTime: createNullableArbitrary(fc.option(createTimeArbitrary(10, 18), { freq: 2 })),
 });
 
 const breakArbitrary = fc
@@ -50,7 +50,7 @@ export function createDayArbitrary(minStopCount: number, maxStopCount: number): 
       point: pointArbitrary,
       startTime: createTimeArbitrary(9, 14),
       visitMinutes: fc.constantFrom(15, 30, 45, 60, 90),
-      finishTime: createRareArbitrary(createTimeArbitrary(15, 19)),
+      finishTime: createNullableArbitrary(createTimeArbitrary(15, 19)),
       breakOptions: fc.option(breakArbitrary, { freq: 2 }),
     })
     .map(({ stops, point, ...dayFields }) => ({

@@ -153,12 +153,12 @@ export function searchSubsets(options: DayOptions, exhibitions: PlannerExhibitio
   while (layer.length > 0) {
     const children = layer.flatMap((node) => tree.expandNode(node));
     children.sort((a, b) => a.totalMinutes - b.totalMinutes || a.totalMeters - b.totalMeters);
-    const fewestMeters = new Map<string, number>();
+    const minMetersByKey = new Map<string, number>();
     layer = [];
     for (const node of children) {
       const key = `${node.visitedMask} ${node.lastVisit?.bit} ${node.hasTakenBreak}`;
-      if (node.totalMeters >= (fewestMeters.get(key) ?? Infinity)) continue;
-      fewestMeters.set(key, node.totalMeters);
+      if (node.totalMeters >= (minMetersByKey.get(key) ?? Infinity)) continue;
+      minMetersByKey.set(key, node.totalMeters);
       layer.push(node);
     }
   }

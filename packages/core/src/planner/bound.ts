@@ -9,7 +9,7 @@ interface Cost {
 }
 
 /** What a set of stops costs at least, in any order and with no waiting. */
-export interface Relaxation {
+interface Relaxation {
   stopsByDeadline: Stop[];
   /** `costs[k]` is for walking from one of the stops to `k + 1` others and visiting those. */
   costs: Cost[];

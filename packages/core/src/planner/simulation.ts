@@ -3,7 +3,7 @@ import { type BreakWindow, getLeg, type Location, type Problem, type Stop } from
 export interface Score {
   /** The sum of the visited stops' weights. */
   weight: number;
-  /** When the visitor is free to walk on. */
+  /** The earliest start of the next leg, in minutes after midnight. */
   time: number;
   meters: number;
 }

@@ -2,7 +2,7 @@ import type { Leg } from '../geo';
 import { MAX_ROUTE_STOPS } from '../limits';
 import { getLeg, type Stop } from './problem';
 
-export interface StopPair {
+interface StopPair {
   firstIndex: number;
   secondIndex: number;
   /** The bits of both stops. */

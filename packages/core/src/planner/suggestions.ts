@@ -11,11 +11,11 @@ const START_TIME_STEP_MINUTES = 5;
 const SEARCH_DAY_COUNT = 14;
 const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 
-function canFitAll(options: DayOptions, exhibitions: Exhibitions): boolean {
+function canScheduleAllStops(options: DayOptions, exhibitions: Exhibitions): boolean {
   return planRoute(options, exhibitions).unscheduledStops.length === 0;
 }
 
-function formatAllFit(stopCount: number): string {
+function formatAllStopsFit(stopCount: number): string {
   if (stopCount === 1) return 'It fits';
   return stopCount === 2 ? 'Both fit' : `All ${stopCount} fit`;
 }
@@ -48,11 +48,11 @@ function suggestLaterStart(
     if (delayMinutes < MIN_START_DELAY_MINUTES) continue;
     const change = { startTime: formatTime(laterStart) };
     const laterPlan = scheduleRoute({ ...options, ...change }, order);
-    const isSameDay =
+    const isScheduleEquivalent =
       laterPlan.stops.length === order.length &&
       laterPlan.totalMinutes === plan.totalMinutes - delayMinutes &&
       (laterPlan.scheduledBreak !== null || plan.scheduledBreak === null);
-    if (isSameDay) {
+    if (isScheduleEquivalent) {
       return { kind: 'laterStart', label: `Start at ${change.startTime} to skip the wait`, change };
     }
   }
@@ -69,8 +69,8 @@ function suggestShorterVisits(options: DayOptions, exhibitions: Exhibitions): Su
     visitMinutes < options.visitMinutes;
     visitMinutes += VISIT_MINUTES_STEP
   ) {
-    if (!canFitAll({ ...options, visitMinutes }, exhibitions)) break;
-    const label = `${formatAllFit(exhibitions.length)} with ${visitMinutes}-minute visits`;
+    if (!canScheduleAllStops({ ...options, visitMinutes }, exhibitions)) break;
+    const label = `${formatAllStopsFit(exhibitions.length)} with ${visitMinutes}-minute visits`;
     suggestion = { kind: 'shorterVisits', label, change: { visitMinutes } };
   }
   return suggestion;
@@ -93,8 +93,8 @@ function suggestOtherDate(options: DayOptions, exhibitions: Exhibitions): Sugges
     const hours = getHoursOn(date);
     if (hours.includes(null) || triedHours.has(hours.join())) continue;
     triedHours.add(hours.join());
-    if (canFitAll({ ...options, date }, exhibitions)) {
-      const label = `${formatAllFit(exhibitions.length)} on ${formatDay(date, dayOffset)}`;
+    if (canScheduleAllStops({ ...options, date }, exhibitions)) {
+      const label = `${formatAllStopsFit(exhibitions.length)} on ${formatDay(date, dayOffset)}`;
       return { kind: 'otherDate', label, change: { date } };
     }
   }

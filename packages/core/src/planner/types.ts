@@ -2,7 +2,7 @@ import type { ExhibitionSchedule, HallSchedule } from '../availability';
 import type { Coordinates, Leg } from '../geo';
 
 export interface PlannerHall extends HallSchedule, Coordinates {
-  /** How long before closing the door shuts. */
+  /** Minutes from last admission to closing time. */
   lastAdmissionMinutes: number;
 }
 

@@ -7,7 +7,7 @@ import {
 import type { BreakOptions, DayOptions, StopOptions } from './types';
 
 /** The message that the visitor reads, for each invalid field. */
-export type DayOptionsErrors = Partial<
+type DayOptionsErrors = Partial<
   Record<'visitMinutes' | 'stopOptions' | 'finishTime' | 'breakOptions', string>
 >;
 
