@@ -1,10 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
-
-function getRow(page: Page, title: string) {
-  return page.getByRole('button', { name: new RegExp(`^${title}`) });
-}
+import { getRow } from './support/locators';
 
 function openNearby(page: Page) {
   return page.getByRole('tab', { name: 'Nearby' }).click();

@@ -2,10 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { Device } from './support/device';
 import { expect, test } from './support/fixtures';
-
-function getRow(page: Page, title: string) {
-  return page.getByRole('button', { name: new RegExp(`^${title}`) });
-}
+import { getRow } from './support/locators';
 
 async function saveWhileOffline(page: Page, device: Device) {
   const addButton = page.getByRole('button', { name: 'Add exhibition' });

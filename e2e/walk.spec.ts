@@ -3,7 +3,7 @@ import { createDailyHours } from './support/catalog';
 import { expect, test } from './support/fixtures';
 import { buildRoute, createSavedExhibition } from './support/planning';
 
-test('a day survives a delay, a lost connection and a restart', async ({
+test('a walk continues after a delay, a disconnection and a restart', async ({
   page,
   device,
   catalog,

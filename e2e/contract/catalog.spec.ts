@@ -74,7 +74,7 @@ describeContract('catalog', () => {
     expect(result).toMatchObject({ items: [{ id }], isTruncated: false });
   });
 
-  test('a hall leaves out its ended exhibitions', async ({ guest, catalog, city }) => {
+  test('a hall excludes its ended exhibitions', async ({ guest, catalog, city }) => {
     const { id, hallId } = await catalog.createExhibition();
     await catalog.createExhibition({ hallId, endDate: addDays(city.today, -1) });
 

@@ -64,7 +64,7 @@ export class SceneDriver {
     await this.page.getByRole('button', { name: 'Undo' }).click({ trial: true });
   }
 
-  /** Waits for `text` first, so that the content that it stands for is cached. */
+  /** Waits for `text` first, so that the response that contains it is cached. */
   async disconnectAfter(text: string | RegExp): Promise<void> {
     await this.waitForText(text);
     await this.device.setState({ isConnected: false });

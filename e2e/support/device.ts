@@ -3,7 +3,6 @@ import { expect, type Page } from '@playwright/test';
 import type { DeviceState } from '../../dev/fakes/deviceState';
 import { getAppPagePath, getInitialStorage } from '../../dev/preview/appPage';
 import type { Session } from '../../src/api/types';
-import type { PushMessage } from '../../src/services/push';
 import type { TestCity } from './testCity';
 
 interface LaunchOptions {
@@ -65,13 +64,6 @@ export class Device {
 
   openLink(url: string): Promise<void> {
     return this.page.evaluate((value) => window.fakeDevice.services.links.emitUrl(value), url);
-  }
-
-  emitPush(message: PushMessage): Promise<void> {
-    return this.page.evaluate(
-      (value) => window.fakeDevice.services.pushGateway.emitMessage(value),
-      message,
-    );
   }
 
   /** Confirms `date` (`YYYY-MM-DD`) in the open date picker. */

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import type { EditorExhibition, ExhibitionInput, HallInput } from '../../src/api/types';
 import type { Account } from './accounts';
 import type { Catalog } from './catalog';
+import { getRow } from './locators';
 
 interface SavedExhibitionInput extends Partial<ExhibitionInput> {
   hall?: Partial<HallInput>;
@@ -36,8 +37,5 @@ export async function saveRoute(page: Page, name: string): Promise<void> {
 
 export async function reopenRoute(page: Page, name: string): Promise<void> {
   await page.getByRole('tab', { name: 'Collection' }).click();
-  await page
-    .getByRole('button', { name: new RegExp(`^${name}`) })
-    .last()
-    .click();
+  await getRow(page, name).last().click();
 }
