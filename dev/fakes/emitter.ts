@@ -1,4 +1,4 @@
-export interface Emitter<Value> {
+interface Emitter<Value> {
   emit: (value: Value) => void;
   /** Returns a function that removes the listener. */
   subscribe: (listener: (value: Value) => void) => () => void;

@@ -11,7 +11,7 @@ import { createFakePushGateway, type FakePushGateway } from './fakePushGateway';
 import { createFakeTokenStorage, createMemoryStorage } from './fakeStorage';
 
 /** The services that need neither a view nor a server. */
-export interface FakeServices extends Omit<Services, 'apiBaseUrl' | 'map' | 'DateTimePicker'> {
+interface FakeServices extends Omit<Services, 'apiBaseUrl' | 'map' | 'DateTimePicker'> {
   links: FakeLinks;
   pushGateway: FakePushGateway;
 }
@@ -22,7 +22,7 @@ export interface FakeDevice extends DeviceStore {
   setTime: (isoTime: string) => void;
 }
 
-export interface FakeDeviceOptions {
+interface FakeDeviceOptions {
   state?: Partial<DeviceState>;
   storage?: KeyValueStorage;
   initialUrl?: string | null;

@@ -38,7 +38,7 @@ export interface Database {
   signInCodes: Map<string, string>;
   /** Milliseconds since the Unix epoch. */
   getTime: () => number;
-  /** Later on each call, even when the clock stands still. */
+  /** Strictly increasing, even when the clock is frozen. */
   createTimestamp: () => string;
 }
 

@@ -8,7 +8,7 @@ export interface RequestMatcher {
   count?: number;
 }
 
-export interface RequestRules<Effect> {
+interface RequestRules<Effect> {
   /** Returns a function that removes the rule. */
   addRule: (matcher: RequestMatcher, effect: Effect) => () => void;
   /** The effect of the oldest rule that matches `request`. Counts as one use of that rule. */

@@ -35,7 +35,7 @@ export const geolocationModule = {
   removeListeners: jest.fn(),
 };
 
-export const mapViewModule = {
+const mapViewModule = {
   getViewState: jest.fn(() =>
     Promise.resolve({ center: [127, 37.5], zoom: 14, bounds: [126.9, 37.4, 127.1, 37.6] }),
   ),

@@ -41,7 +41,7 @@ export const WRITE_KINDS = [
   'renameRoute',
   'deleteRoute',
 ] as const;
-export type WriteKind = (typeof WRITE_KINDS)[number];
+type WriteKind = (typeof WRITE_KINDS)[number];
 
 /** Of the records numbered 0 to `INVALID_INDEX`, the server refuses the last. */
 export const INVALID_INDEX = 3;
@@ -130,15 +130,16 @@ export function createSyncModel(phone: TestPhone) {
 
   const listSentOperations = () => log.filter(({ parent }) => !parent?.isInvalid);
 
-  /** Refusals arrive in order, and each shows one toast, so the toasts tell which have arrived. */
+  /** Rejections arrive in order with one toast each, so the toast count identifies them. */
   function getView(): ModelView {
-    const refusalCount = phone.toastMessages.filter((text) => text.startsWith('Couldn’t')).length;
-    const refused = listSentOperations()
+    const rejectionCount = phone.toastMessages.filter((text) => text.startsWith('Couldn’t')).length;
+    const rejectedOperations = listSentOperations()
       .filter(({ isInvalid }) => isInvalid)
-      .slice(0, refusalCount);
+      .slice(0, rejectionCount);
     const view = new Map<string, string>();
     for (const operation of log) {
-      if (refused.some((entry) => entry === operation || entry === operation.parent)) continue;
+      if (rejectedOperations.some((entry) => entry === operation || entry === operation.parent))
+        continue;
       if (operation.value === null) view.delete(operation.key);
       else view.set(operation.key, operation.value);
     }
@@ -150,9 +151,9 @@ export function createSyncModel(phone: TestPhone) {
     const perform = isRouteWrite ? performRouteWrite : performCatalogWrite;
     const operation = perform(phone, getView(), kind, index);
     if (!operation) return;
-    // Removing a save or a follow stands alone. Every other change needs the record's creation.
-    const needsParent = !operation.isCreation && (isRouteWrite || operation.value !== null);
-    const parent = needsParent
+    // Removing a save or a follow has no parent. Every other change requires the record's creation.
+    const requiresParent = !operation.isCreation && (isRouteWrite || operation.value !== null);
+    const parent = requiresParent
       ? log.findLast(({ key, isCreation }) => isCreation && key === operation.key)
       : undefined;
     log.push({ ...operation, parent });

@@ -15,7 +15,7 @@ async function deliverNewPushes(device: FakeDevice): Promise<void> {
   }
 }
 
-/** Hands each push of the dev relay to the fake gateway once. */
+/** Forwards each push of the dev relay to the fake gateway once. */
 export function startPushDelivery(device: FakeDevice): void {
   startPolling(() => deliverNewPushes(device));
 }

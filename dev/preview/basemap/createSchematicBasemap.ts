@@ -12,7 +12,7 @@ import { NEW_YORK } from './newYork';
 import { SEOUL } from './seoul';
 import { buildMajorRoads, buildMinorRoads } from './streetGrid';
 
-export const SCHEMATIC_ATTRIBUTION = 'Schematic map';
+const SCHEMATIC_ATTRIBUTION = 'Schematic map';
 
 const CITIES = [SEOUL, NEW_YORK];
 

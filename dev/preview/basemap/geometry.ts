@@ -67,10 +67,13 @@ export function buildRoundedRing(corners: Position[]): Position[] {
 /** Returns a closed ring around the smoothed `centerline`. A wide line layer would clip at tile edges. */
 export function buildRiverRing(centerline: Position[], widthMeters: number): Position[] {
   const line = smoothLine(smoothLine(smoothLine(centerline)));
-  const buildBank = (offsetMeters: number) =>
+  const buildOffsetLine = (offsetMeters: number) =>
     line.map((position, index) => {
       const bearing = getBearingDegrees(line[index - 1] ?? position, line[index + 1] ?? position);
       return offsetPosition(position, offsetMeters, 0, bearing);
     });
-  return closeRing([...buildBank(widthMeters / 2), ...buildBank(-widthMeters / 2).reverse()]);
+  return closeRing([
+    ...buildOffsetLine(widthMeters / 2),
+    ...buildOffsetLine(-widthMeters / 2).reverse(),
+  ]);
 }

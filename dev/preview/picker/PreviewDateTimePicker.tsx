@@ -39,7 +39,7 @@ function PickerDialog({ mode, value, minimumDate, onConfirm, onCancel }: DateTim
   );
 }
 
-/** Stands in for the system's pickers. The dialog mounts on opening, which resets its draft. */
+/** Replaces the system's pickers. The dialog mounts on opening, which resets its draft. */
 export function PreviewDateTimePicker(props: DateTimePickerProps) {
   return props.isVisible ? <PickerDialog {...props} /> : null;
 }

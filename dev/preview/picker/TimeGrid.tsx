@@ -7,8 +7,8 @@ function createOptions(count: number, step: number): string[] {
   return Array.from({ length: count }, (_, index) => String(index * step).padStart(2, '0'));
 }
 
-const HOURS = createOptions(24, 1);
-const MINUTES = createOptions(12, 5);
+const HOUR_OPTIONS = createOptions(24, 1);
+const MINUTE_OPTIONS = createOptions(12, 5);
 
 interface OptionGridProps {
   unit: 'hour' | 'minute';
@@ -50,13 +50,13 @@ export function TimeGrid({ value, onChange }: { value: string; onChange: (time: 
       </View>
       <OptionGrid
         unit="hour"
-        options={HOURS}
+        options={HOUR_OPTIONS}
         value={hour}
         onChange={(option) => onChange(`${option}:${minute}`)}
       />
       <OptionGrid
         unit="minute"
-        options={MINUTES}
+        options={MINUTE_OPTIONS}
         value={minute}
         onChange={(option) => onChange(`${hour}:${option}`)}
       />
