@@ -202,7 +202,7 @@ describe.each([
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 409]);
   });
 
-  it('answers 404 for an unknown ID', async () => {
+  it('returns 404 for an unknown ID', async () => {
     await patchRecord(`${path}/${randomUUID()}`, changes).expect(404);
   });
 });

@@ -27,13 +27,13 @@ describe('runInTransaction', () => {
 
   it('does not commit a concurrent write that outlives the rollback', async () => {
     const name = randomUUID();
-    const writeLater = async () => {
+    const writeAfterQuery = async () => {
       await api.database.query('SELECT 1');
       await createArtist(api, { name });
     };
 
     const transaction = api.database.runInTransaction(() =>
-      Promise.all([writeLater(), Promise.reject(new Error('Roll back'))]),
+      Promise.all([writeAfterQuery(), Promise.reject(new Error('Roll back'))]),
     );
 
     await expect(transaction).rejects.toThrow('Roll back');

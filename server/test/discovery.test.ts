@@ -123,7 +123,7 @@ describe('GET /exhibitions?bounds', () => {
     expect((await getInBounds('-180,-90,180,90')).isTruncated).toBe(false);
   });
 
-  it('does not let closed exhibitions crowd out an open one', async () => {
+  it('does not count closed exhibitions toward the cap', async () => {
     const closedHall = await createHall(api, { ...CLOSED_ON_MONDAY, lat: 37.5, lng: 127 });
     await createExhibitions(closedHall.id, 2 * MAX_BOUNDS_RESULTS);
     const open = await createExhibitionAt(api, { lat: 37.9, lng: 127.9 });

@@ -35,7 +35,7 @@ describe('following', () => {
     ]);
   });
 
-  it('answers 404 for an unknown target', async () => {
+  it('returns 404 for an unknown target', async () => {
     const { token } = await api.signIn();
     await api
       .request('put', '/follows', token)
@@ -98,7 +98,7 @@ describe('the feed', () => {
   it.each([
     ['is withdrawn', { published: false }],
     ['has ended', PAST_DATES],
-  ])('leaves out an exhibition that %s', async (_description, changes) => {
+  ])('excludes an exhibition that %s', async (_description, changes) => {
     const { follower, exhibition } = await publishToFollower();
     await updateExhibition(api, exhibition.id, changes);
     expect(await getFeed(api, follower)).toEqual([]);

@@ -121,7 +121,7 @@ describe('a placed hall', () => {
     expect(await geocodeAddress(address)).toMatchObject([{ precision: 'city' }]);
   });
 
-  it('does not stand in for its district', async () => {
+  it('is not returned for its district', async () => {
     await createHall(api, { address: '서울 종로구 삼청로 30' });
 
     expect(await geocodeAddress('서울 종로구')).toMatchObject([{ precision: 'district' }]);

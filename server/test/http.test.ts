@@ -7,7 +7,7 @@ import { createEmail, startSecondInstance, useTestApplication } from './support/
 const ALLOWED_ORIGIN = 'https://preview.hallway.test';
 const api = useTestApplication({ config: { corsOrigins: [ALLOWED_ORIGIN] } });
 
-it('reports that the database answers', async () => {
+it('reports that the database is reachable', async () => {
   await api.request('get', '/health').expect(200, { status: 'ok' });
 });
 

@@ -39,7 +39,7 @@ async function listCreditedNames(): Promise<string[]> {
   return artists.map((artist) => artist.name);
 }
 
-async function createFollower(artistName: string) {
+async function createArtistWithFollower(artistName: string) {
   const { user } = await api.signIn();
   const artist = await createArtist(api, { name: artistName });
   await api
@@ -94,7 +94,7 @@ describe('importing exhibitions', () => {
   });
 
   it('notifies the followers of an artist', async () => {
-    const follower = await createFollower('Ada Roe');
+    const follower = await createArtistWithFollower('Ada Roe');
 
     await importRow();
 
@@ -102,7 +102,7 @@ describe('importing exhibitions', () => {
   });
 
   it('notifies nobody in a dry run', async () => {
-    await createFollower('Ada Roe');
+    await createArtistWithFollower('Ada Roe');
 
     await importRow({}, true);
 

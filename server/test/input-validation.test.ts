@@ -90,7 +90,7 @@ it.each([
   expect(Object.keys(body.fieldErrors)).toEqual([field]);
 });
 
-it('answers 400 for a path with a malformed escape', async () => {
+it('returns 400 for a path with a malformed escape', async () => {
   await api.request('get', '/exhibitions/%E0%A4%A').expect(400);
 });
 
@@ -105,6 +105,6 @@ it('names a field that is nested too deeply', async () => {
   expect(body.fieldErrors).toHaveProperty('name');
 });
 
-it('answers 413 for an oversized body', async () => {
+it('returns 413 for an oversized body', async () => {
   await postRawBody(JSON.stringify({ name: 'x'.repeat(200_000) })).expect(413);
 });

@@ -40,7 +40,7 @@ async function getDeliveredPushes({ pushToken }: Follower, instances = [api]) {
 }
 
 describe('pushes', () => {
-  it('tells a follower of the artist about a published exhibition', async () => {
+  it('notifies a follower of the artist of a published exhibition', async () => {
     const follower = await createFollower(api, toArtistTarget(artist));
 
     const { id } = await createFollowedExhibition({ title: 'Low Tide' });
@@ -185,7 +185,7 @@ describe('GET /editor/follower-count', () => {
     expect(await countFollowers()).toBe(2);
   });
 
-  it('leaves out followers who were already notified', async () => {
+  it('excludes followers who were already notified', async () => {
     await createFollower(api, toArtistTarget(artist));
     const { id } = await createFollowedExhibition();
     await updateExhibition(api, id, { published: false });

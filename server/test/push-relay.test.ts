@@ -1,6 +1,4 @@
-import { once } from 'node:events';
 import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
 
 import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
@@ -15,6 +13,7 @@ import {
   toArtistTarget,
   waitUntilQueueIsEmpty,
 } from './support/followers';
+import { listenOnLoopback, LOOPBACK_HOST } from './support/loopback';
 import { useTestApplication } from './support/test-application';
 
 interface RelayRequest extends PushMessage {
@@ -47,8 +46,7 @@ const api = useTestApplication({
 });
 
 beforeAll(async () => {
-  await once(relay.listen(0, '127.0.0.1'), 'listening');
-  relayUrl = `http://127.0.0.1:${(relay.address() as AddressInfo).port}`;
+  relayUrl = `http://${LOOPBACK_HOST}:${await listenOnLoopback(relay)}`;
 });
 
 beforeEach(() => {
@@ -82,7 +80,7 @@ async function restoreRelay(): Promise<void> {
   await waitUntilQueueIsEmpty(api);
 }
 
-it('delivers a push once the relay is back', async () => {
+it('delivers a push once the relay recovers', async () => {
   const { follower } = await publishWhileRelayIsDown();
   await restoreRelay();
   expect(getAcceptedTokens()).toEqual([follower.pushToken]);
@@ -152,8 +150,8 @@ it('does not retry a token that the relay reports as gone', async () => {
   await expect(new WebhookPushSender(relayUrl).sendPush(MESSAGE, 'key')).resolves.toBeUndefined();
 });
 
-it('times out when the relay does not answer', async () => {
+it('times out when the relay does not respond', async () => {
   getRelayStatus = () => null;
-  const sending = new WebhookPushSender(relayUrl, 20).sendPush(MESSAGE, 'key');
-  await expect(sending).rejects.toMatchObject({ name: 'TimeoutError' });
+  const pushPromise = new WebhookPushSender(relayUrl, 20).sendPush(MESSAGE, 'key');
+  await expect(pushPromise).rejects.toMatchObject({ name: 'TimeoutError' });
 });

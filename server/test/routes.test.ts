@@ -85,7 +85,7 @@ describe('POST /routes/plan', () => {
     expect(body.unscheduledStops).toEqual([{ exhibitionId: id, reason: 'No longer listed' }]);
   });
 
-  it('answers 404 for a draft', async () => {
+  it('returns 404 for a draft', async () => {
     await planRoute([(await createExhibition(api, { published: false })).id]).expect(404);
   });
 
@@ -176,7 +176,7 @@ describe('saved routes', () => {
   });
 
   it.each(['get', 'patch', 'delete'] as const)(
-    "answers %s of another user's route with 404",
+    "returns 404 for %s of another user's route",
     async (method) => {
       const { id } = await saveRoute([nearId]);
       const otherAccount = await api.signIn();

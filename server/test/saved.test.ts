@@ -44,7 +44,7 @@ describe('saving', () => {
     expect((await getSaved())[0].exhibition.availability.status).toBe('unlisted');
   });
 
-  it('answers 404 for a draft', async () => {
+  it('returns 404 for a draft', async () => {
     await saveExhibition((await createExhibition(api, { published: false })).id).expect(404);
   });
 

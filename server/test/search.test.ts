@@ -108,12 +108,12 @@ it.each([
   ['a draft', () => createExhibition(api, { published: false })],
   ['a withdrawn exhibition', () => createWithdrawnExhibition(api)],
   ['an ended exhibition', () => createExhibition(api, PAST_DATES)],
-])('leaves out %s', async (_description, arrange) => {
+])('excludes %s', async (_description, arrange) => {
   const { title } = await arrange();
   expect(await searchExhibitionIds(title)).toEqual([]);
 });
 
-it('leaves out a hall without coordinates', async () => {
+it('excludes a hall without coordinates', async () => {
   const { name } = await createHall(api, { lat: null, lng: null });
   expect((await searchCatalog(name)).halls).toEqual([]);
 });
@@ -130,7 +130,7 @@ describe.each(['Pacific/Kiritimati', 'Pacific/Pago_Pago'])('in %s', (timeZone) =
     expect(await searchExhibitionIds(title)).toEqual([id]);
   });
 
-  it('leaves out an exhibition that ended yesterday', async () => {
+  it('excludes an exhibition that ended yesterday', async () => {
     const { title } = await createExhibitionEndingIn(-1);
     expect(await searchExhibitionIds(title)).toEqual([]);
   });

@@ -23,10 +23,10 @@ it('finishes a request that is in progress, and then closes its connection', asy
   });
   await once(mailEvents, 'start');
 
-  const stopping = instance.stop();
+  const stopPromise = instance.stop();
   await expect.poll(() => fetch(`${instance.url}/health`).catch(() => 'refused')).toBe('refused');
   mailEvents.emit('finish');
-  await stopping;
+  await stopPromise;
 
   const { status, headers } = await response;
   expect([status, headers.get('Connection')]).toEqual([204, 'close']);

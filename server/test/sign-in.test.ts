@@ -19,7 +19,7 @@ function sendCode() {
   return api.request('post', '/auth/code').send({ email });
 }
 
-/** Requests a code, spends all its attempts on wrong guesses, and returns it. */
+/** Requests a code, exhausts its attempts with wrong codes, and returns it. */
 async function exhaustCode(): Promise<string> {
   const code = await requestCode(api, email);
   for (let attempt = 0; attempt < MAX_ATTEMPTS_PER_CODE; attempt++) {
@@ -78,13 +78,13 @@ describe('POST /auth/verify', () => {
     expect(body.user.id).toBe(user.id);
   });
 
-  it('answers a wrong code with a 400 that names the field', async () => {
+  it('returns a 400 that names the field for a wrong code', async () => {
     const code = await requestCode(api, email);
     const { body } = await verifyCode(api, email, getWrongCode(code)).expect(400);
     expect(body.fieldErrors).toHaveProperty('code');
   });
 
-  it('answers alike whether or not the address has an account', async () => {
+  it('returns the same response whether or not the address has an account', async () => {
     const { user } = await api.signIn();
     const knownResponse = await verifyCode(api, user.email, '123456');
     const unknownResponse = await verifyCode(api, email, '123456');
@@ -118,7 +118,7 @@ describe('POST /auth/verify', () => {
     await verifyCode(api, email, await requestCode(api, email)).expect(400);
   });
 
-  it('lifts the daily failure limit after a day', async () => {
+  it('resets the daily failure limit after a day', async () => {
     await exhaustDailyFailures();
     await advanceCodeClock(api, email, '1 day');
     await verifyCode(api, email, await requestCode(api, email)).expect(200);

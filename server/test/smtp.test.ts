@@ -1,10 +1,9 @@
-import type { AddressInfo } from 'node:net';
-
 import { type ParsedMail, simpleParser } from 'mailparser';
 import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 import { expect, it, onTestFinished } from 'vitest';
 
 import { SmtpMailSender } from '../src/mail/smtp-mail-sender';
+import { listenOnLoopback, LOOPBACK_HOST } from './support/loopback';
 import { verifyCode } from './support/sign-in';
 import { createEmail, startSecondInstance, useTestApplication } from './support/test-application';
 
@@ -22,10 +21,10 @@ async function startWithSmtp(options: SMTPServerOptions = {}) {
     },
     ...options,
   });
-  await new Promise<void>((resolve) => server.listen(0, '127.0.0.1', resolve));
+  const port = await listenOnLoopback(server.server);
   onTestFinished(() => new Promise((resolve) => server.close(resolve)));
 
-  const smtpUrl = `smtp://127.0.0.1:${(server.server.address() as AddressInfo).port}`;
+  const smtpUrl = `smtp://${LOOPBACK_HOST}:${port}`;
   const mailSender = new SmtpMailSender({ smtpUrl, mailFrom: 'hello@hallway.test' });
   const instance = await startSecondInstance(api, { mailSender });
   const sendCode = (email: string) => instance.request('post', '/auth/code').send({ email });
@@ -36,7 +35,7 @@ function createSmtpError(message: string, responseCode: number): Error {
   return Object.assign(new Error(message), { responseCode });
 }
 
-const REFUSE_RECIPIENT: SMTPServerOptions = {
+const RECIPIENT_REJECTION_OPTIONS: SMTPServerOptions = {
   onRcptTo: ({ address }, _session, done) => done(createSmtpError(`No mailbox ${address}`, 550)),
 };
 
@@ -49,7 +48,7 @@ it('mails a working code in the plain-text part', async () => {
   await verifyCode(api, email, /\d{6}/.exec(mails[0].text!)![0]).expect(200);
 });
 
-it('answers 503 while the mail server is down, and allows the next attempt at once', async () => {
+it('returns 503 while the mail server is down, and allows the next attempt at once', async () => {
   let isDown = true;
   const { sendCode } = await startWithSmtp({
     onConnect: (_session, done) => done(isDown ? createSmtpError('Unavailable', 421) : null),
@@ -63,7 +62,7 @@ it('answers 503 while the mail server is down, and allows the next attempt at on
 });
 
 it('names the email field when the mail server refuses the address', async () => {
-  const { sendCode } = await startWithSmtp(REFUSE_RECIPIENT);
+  const { sendCode } = await startWithSmtp(RECIPIENT_REJECTION_OPTIONS);
   const { body } = await sendCode(createEmail()).expect(400);
   expect(body.fieldErrors).toHaveProperty('email');
 });

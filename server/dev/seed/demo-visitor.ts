@@ -39,7 +39,7 @@ export const FOLLOWED_HALLS = ['Gallery Onul', 'Space Bukchon', 'Boiler Room Seo
 /** Published in this order after the follows exist, so each becomes an unread feed item. */
 export const FEED_TITLES = ['Headlamp', 'Noon, Again', 'Three Doors', 'Slow Orbit'];
 
-export interface DemoRoute {
+interface DemoRoute {
   name: string;
   day: DayOffset;
   startTime: string;

@@ -22,11 +22,11 @@ export type Access = 'public' | 'user' | 'owner' | 'editor';
 
 type Endpoint = [access: Access, createValidInput?: (fixture: Fixture) => Input];
 
-const identifyHall = ({ hall }: Fixture) => ({ path: { id: hall.id } });
-const identifyArtist = ({ artist }: Fixture) => ({ path: { id: artist.id } });
-const identifyDistrict = ({ district }: Fixture) => ({ path: { id: district.id } });
-const identifyExhibition = ({ exhibition }: Fixture) => ({ path: { id: exhibition.id } });
-const identifyRoute = ({ route }: Fixture) => ({ path: { id: route.id } });
+const getHallPathInput = ({ hall }: Fixture) => ({ path: { id: hall.id } });
+const getArtistPathInput = ({ artist }: Fixture) => ({ path: { id: artist.id } });
+const getDistrictPathInput = ({ district }: Fixture) => ({ path: { id: district.id } });
+const getExhibitionPathInput = ({ exhibition }: Fixture) => ({ path: { id: exhibition.id } });
+const getRoutePathInput = ({ route }: Fixture) => ({ path: { id: route.id } });
 
 const ARTIST_BODY = { name: 'Test Artist' };
 const HALL_BODY = createHallInput({
@@ -57,9 +57,9 @@ export const ENDPOINTS: Record<string, Endpoint> = {
   'POST /auth/verify': ['public', ({ signInCode }) => ({ body: signInCode })],
   'GET /exhibitions/nearby': ['public', () => ({ query: SEOUL })],
   'GET /exhibitions': ['public', () => ({ query: { bounds: '126,37,128,38' } })],
-  'GET /exhibitions/{id}': ['public', identifyExhibition],
-  'GET /halls/{id}': ['public', identifyHall],
-  'GET /artists/{id}': ['public', identifyArtist],
+  'GET /exhibitions/{id}': ['public', getExhibitionPathInput],
+  'GET /halls/{id}': ['public', getHallPathInput],
+  'GET /artists/{id}': ['public', getArtistPathInput],
   'GET /districts': ['public'],
   'GET /search': ['public', () => ({ query: { q: 'test' } })],
 
@@ -69,13 +69,13 @@ export const ENDPOINTS: Record<string, Endpoint> = {
   'DELETE /me': ['user'],
   'GET /me/export': ['user'],
   'GET /saved': ['user'],
-  'PUT /saved/{id}': ['user', identifyExhibition],
-  'DELETE /saved/{id}': ['user', identifyExhibition],
+  'PUT /saved/{id}': ['user', getExhibitionPathInput],
+  'DELETE /saved/{id}': ['user', getExhibitionPathInput],
   'PUT /saved/{id}/visit': [
     'user',
-    (fixture) => ({ ...identifyExhibition(fixture), body: { visitedAt: VISITED_AT } }),
+    (fixture) => ({ ...getExhibitionPathInput(fixture), body: { visitedAt: VISITED_AT } }),
   ],
-  'DELETE /saved/{id}/visit': ['user', identifyExhibition],
+  'DELETE /saved/{id}/visit': ['user', getExhibitionPathInput],
   'GET /follows': ['user'],
   'PUT /follows': ['user', ({ artist }) => ({ body: toArtistTarget(artist) })],
   'DELETE /follows': ['user', ({ artist }) => ({ query: toArtistTarget(artist) })],
@@ -93,38 +93,38 @@ export const ENDPOINTS: Record<string, Endpoint> = {
     (fixture) => ({ body: { ...createPlanBody(fixture), id: randomUUID(), name: 'Saturday' } }),
   ],
 
-  'GET /routes/{id}': ['owner', identifyRoute],
+  'GET /routes/{id}': ['owner', getRoutePathInput],
   'PATCH /routes/{id}': [
     'owner',
-    (fixture) => ({ ...identifyRoute(fixture), body: createPlanBody(fixture) }),
+    (fixture) => ({ ...getRoutePathInput(fixture), body: createPlanBody(fixture) }),
   ],
-  'DELETE /routes/{id}': ['owner', identifyRoute],
+  'DELETE /routes/{id}': ['owner', getRoutePathInput],
 
   'POST /halls': ['editor', () => ({ body: HALL_BODY })],
-  'PATCH /halls/{id}': ['editor', (fixture) => ({ ...identifyHall(fixture), body: HALL_BODY })],
+  'PATCH /halls/{id}': ['editor', (fixture) => ({ ...getHallPathInput(fixture), body: HALL_BODY })],
   'GET /editor/halls': ['editor'],
-  'GET /editor/halls/{id}': ['editor', identifyHall],
+  'GET /editor/halls/{id}': ['editor', getHallPathInput],
   'POST /artists': ['editor', () => ({ body: ARTIST_BODY })],
   'PATCH /artists/{id}': [
     'editor',
-    (fixture) => ({ ...identifyArtist(fixture), body: ARTIST_BODY }),
+    (fixture) => ({ ...getArtistPathInput(fixture), body: ARTIST_BODY }),
   ],
   'GET /editor/artists': ['editor'],
-  'GET /editor/artists/{id}': ['editor', identifyArtist],
+  'GET /editor/artists/{id}': ['editor', getArtistPathInput],
   'POST /districts': ['editor', () => ({ body: DISTRICT_INPUT })],
   'PATCH /districts/{id}': [
     'editor',
-    (fixture) => ({ ...identifyDistrict(fixture), body: DISTRICT_INPUT }),
+    (fixture) => ({ ...getDistrictPathInput(fixture), body: DISTRICT_INPUT }),
   ],
   'GET /editor/districts': ['editor'],
-  'GET /editor/districts/{id}': ['editor', identifyDistrict],
+  'GET /editor/districts/{id}': ['editor', getDistrictPathInput],
   'POST /exhibitions': ['editor', (fixture) => ({ body: createExhibitionBody(fixture) })],
   'PATCH /exhibitions/{id}': [
     'editor',
-    (fixture) => ({ ...identifyExhibition(fixture), body: createExhibitionBody(fixture) }),
+    (fixture) => ({ ...getExhibitionPathInput(fixture), body: createExhibitionBody(fixture) }),
   ],
   'GET /editor/exhibitions': ['editor'],
-  'GET /editor/exhibitions/{id}': ['editor', identifyExhibition],
+  'GET /editor/exhibitions/{id}': ['editor', getExhibitionPathInput],
   'GET /editor/follower-count': ['editor'],
   'GET /geocode': ['editor', () => ({ query: { address: '30 Samcheong-ro, Seoul' } })],
 };

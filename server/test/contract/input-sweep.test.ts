@@ -52,13 +52,13 @@ async function expectFieldError(route: string, change: Change): Promise<void> {
 }
 
 describe.each(ROUTES_WITH_INPUT)('%s', (route, fields) => {
-  it('answers every invalid value with a 400 that names its field', async () => {
+  it('returns a 400 that names the field for every invalid value', async () => {
     for (const change of createChanges(fields, getInvalidValues)) {
       await expectFieldError(route, change);
     }
   });
 
-  it('answers no extreme value with a 5xx', async () => {
+  it('returns no 5xx for any extreme value', async () => {
     for (const change of createChanges(fields, getExtremeValues)) {
       const { label, status } = await sendChange(route, change);
       expect.soft(status, label).toBeLessThan(500);

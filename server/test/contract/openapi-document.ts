@@ -24,7 +24,7 @@ interface Operation {
   requestBody?: { content: { 'application/json': { schema: Schema } } };
 }
 
-export interface OpenApiDocument {
+interface OpenApiDocument {
   paths: Record<string, Record<string, Operation>>;
   components: { schemas: Record<string, Schema> };
 }
@@ -53,7 +53,7 @@ export function getOperations({ paths }: OpenApiDocument): Record<string, Operat
   );
 }
 
-/** The parameters, and the body's fields at every depth. The first item stands for its list. */
+/** The parameters, and the body's fields at every depth. For a list, only index 0. */
 export function getInputFields({ parameters, requestBody }: Operation): InputField[] {
   const parameterFields = parameters.map(({ name, in: location, required, schema }) => ({
     location,

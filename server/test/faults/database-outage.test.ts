@@ -95,13 +95,13 @@ it('delivers pushes after a connection drops while the job runner starts', async
 });
 
 describe('the query timeout', () => {
-  it('answers 503 when a lock is never released', async () => {
+  it('returns 503 when a lock is never released', async () => {
     const instance = await startSecondInstance(api, SHORT_TIMEOUT);
     await acquireLock(api.databaseUrl, 'LOCK TABLE district');
     await instance.request('get', '/districts').expect(503);
   });
 
-  it('answers 503 when the database stops responding', async () => {
+  it('returns 503 when the database stops responding', async () => {
     const { proxy, instance } = await startBehindProxy(SHORT_TIMEOUT);
     await instance.request('get', '/health').expect(200);
 

@@ -1,11 +1,12 @@
-import { once } from 'node:events';
-import { type AddressInfo, connect, createServer, type Socket } from 'node:net';
+import { connect, createServer, type Socket } from 'node:net';
 
 import { onTestFinished } from 'vitest';
 
+import { listenOnLoopback, LOOPBACK_HOST } from '../support/loopback';
+
 const DEFAULT_POSTGRES_PORT = 5432;
 
-/** A loopback TCP proxy that stands for the network between one instance and its database. */
+/** A loopback TCP proxy that simulates network faults between one instance and its database. */
 export class DatabaseProxy {
   url = '';
   private readonly sockets = new Set<Socket>();
@@ -20,11 +21,11 @@ export class DatabaseProxy {
       this.forwardData(client, upstream);
       this.forwardData(upstream, client);
     });
-    await once(server.listen(0, '127.0.0.1'), 'listening');
+    const proxyPort = await listenOnLoopback(server);
     onTestFinished(() => void server.close());
 
     const url = new URL(databaseUrl);
-    url.host = `127.0.0.1:${(server.address() as AddressInfo).port}`;
+    url.host = `${LOOPBACK_HOST}:${proxyPort}`;
     this.url = url.href;
     return this;
   }

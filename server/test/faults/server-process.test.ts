@@ -1,7 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer, type ServerResponse } from 'node:http';
-import type { AddressInfo } from 'node:net';
 
 import supertest from 'supertest';
 import { beforeAll, describe, expect, inject, it, onTestFinished } from 'vitest';
@@ -17,6 +16,7 @@ import {
   waitUntilQueueIsEmpty,
 } from '../support/followers';
 import { acquireLock, waitUntilQueryIsBlocked } from '../support/locks';
+import { listenOnLoopback, LOOPBACK_HOST } from '../support/loopback';
 import { createScratchDatabase } from '../support/scratch-database';
 import { TestApplication } from '../support/test-application';
 import { spawnServer } from './server-process';
@@ -42,10 +42,10 @@ async function startInstance(databaseUrl: string): Promise<TestApplication> {
 /** A relay that leaves its first push unanswered until the test ends `pendingResponse`. */
 async function startRelay() {
   const relay = createServer();
-  await once(relay.listen(0, '127.0.0.1'), 'listening');
+  const port = await listenOnLoopback(relay);
   onTestFinished(() => relay.close().closeAllConnections());
   return {
-    url: `http://127.0.0.1:${(relay.address() as AddressInfo).port}`,
+    url: `http://${LOOPBACK_HOST}:${port}`,
     pendingResponse: once(relay, 'request').then(([, response]) => response as ServerResponse),
   };
 }

@@ -1,12 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import {
-  addDays,
-  type Coordinates,
-  EARTH_RADIUS_METERS,
-  type Hours,
-  type WeeklyHours,
-} from '@hallway/core';
+import { type Coordinates, EARTH_RADIUS_METERS, type Hours, type WeeklyHours } from '@hallway/core';
 
 import { ArtistsService } from '../../src/artists/artists.service';
 import type { Artist } from '../../src/artists/dto/artist.dto';
@@ -39,8 +33,8 @@ export function moveNorth({ lat, lng }: Coordinates, meters: number): Coordinate
   return { lat: lat + ((meters / EARTH_RADIUS_METERS) * 180) / Math.PI, lng };
 }
 
-export function getLocalDate(timeZone: string, dayOffset = 0): string {
-  return addDays(new Date().toLocaleDateString('sv', { timeZone }), dayOffset);
+export function getLocalDate(timeZone: string): string {
+  return new Date().toLocaleDateString('sv', { timeZone });
 }
 
 export function getIds(records: { id: string }[]): string[] {

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import type { AddressInfo, Server } from 'node:net';
 
-import { LOOPBACK_HOST } from './http-client';
+export const LOOPBACK_HOST = '127.0.0.1';
 
 /** Returns the port that the system assigned. */
 export async function listenOnLoopback(server: Server): Promise<number> {
