@@ -5,7 +5,7 @@ import { findOrThrow } from '../httpError';
 import { hasEnded, isPlaced, toEditorExhibition } from '../views';
 import { listUnnotifiedFollowers } from './followHandlers';
 
-export const EDITOR_PAGE_SIZE = 30;
+export const EDITOR_PAGE_SIZE = 50;
 
 function getPage<Row extends { updatedAt: string }>(
   rows: Iterable<Row>,
