@@ -14,7 +14,7 @@ async function openAccount(options: Parameters<typeof renderApp>[0] = {}) {
 test('hides the editor console from a visitor', async () => {
   await openAccount();
 
-  expect(screen.queryByRole('button', { name: 'Editor console' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Editor console' })).not.toBeOnTheScreen();
 });
 
 test('changes the display name', async () => {

@@ -34,7 +34,7 @@ test('narrows the list to the search text', async () => {
 
   await editor.enterText('Search halls', 'onul');
 
-  await waitFor(() => expect(screen.queryByText('Space Bukchon')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Space Bukchon')).not.toBeOnTheScreen());
   expect(screen.getByText('Gallery Onul')).toBeOnTheScreen();
 });
 

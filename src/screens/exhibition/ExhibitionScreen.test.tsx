@@ -39,7 +39,7 @@ test('shows the overridden hours instead of the hall’s', async () => {
   await openExhibition(buildExhibition({ hoursOverride: buildWeeklyHours(['12:00', '20:00']) }));
 
   expect(await screen.findByText('12:00–20:00')).toBeOnTheScreen();
-  expect(screen.queryByText('10:00–18:00')).toBeNull();
+  expect(screen.queryByText('10:00–18:00')).not.toBeOnTheScreen();
 });
 
 test('lists the closed dates of both the hall and the exhibition', async () => {
@@ -121,7 +121,7 @@ test('has no visited mark unless the exhibition is saved', async () => {
 
   await screen.findByRole('button', { name: 'Add exhibition' });
 
-  expect(screen.queryByRole('switch', { name: 'Visited' })).toBeNull();
+  expect(screen.queryByRole('switch', { name: 'Visited' })).not.toBeOnTheScreen();
 });
 
 test('marks a saved exhibition as visited', async () => {

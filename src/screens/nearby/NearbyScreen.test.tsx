@@ -81,7 +81,7 @@ describe('results', () => {
     });
 
     expect(await findHeading('Couldn’t load exhibitions')).toBeOnTheScreen();
-    expect(screen.queryByText(/No exhibitions/)).toBeNull();
+    expect(screen.queryByText(/No exhibitions/)).not.toBeOnTheScreen();
   });
 
   test('hints to zoom in when the results are capped', async () => {
@@ -115,7 +115,7 @@ describe('results', () => {
     await user.press(screen.getAllByText('Verso').at(-1)!);
 
     expect(await findHeading('Verso')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Close' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Close' })).not.toBeOnTheScreen();
   });
 });
 
@@ -126,7 +126,7 @@ describe('map', () => {
     await user.press(screen.getByTestId(`marker-${farther.hallId}`));
 
     expect(screen.getByText('Tide Tables')).toBeOnTheScreen();
-    expect(screen.queryByText('Verso')).toBeNull();
+    expect(screen.queryByText('Verso')).not.toBeOnTheScreen();
   });
 
   test('expands a pressed cluster', async () => {
@@ -159,7 +159,7 @@ describe('map', () => {
     await act(async () => releaseResponse());
 
     expect(screen.getByText('Verso')).toBeOnTheScreen();
-    expect(screen.queryByText('Pocket Storms')).toBeNull();
+    expect(screen.queryByText('Pocket Storms')).not.toBeOnTheScreen();
   });
 
   test('opens a district while the list has rows', async () => {

@@ -104,7 +104,7 @@ test('clears the recent searches', async () => {
 
   await pressButton('Clear recent searches');
 
-  expect(screen.queryByRole('heading', { name: 'Recent searches' })).toBeNull();
+  expect(screen.queryByRole('heading', { name: 'Recent searches' })).not.toBeOnTheScreen();
 });
 
 test('lists recently viewed exhibitions before typing', async () => {

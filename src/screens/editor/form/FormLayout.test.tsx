@@ -23,7 +23,7 @@ async function renderConflict(remoteChanges: { name?: string; bio?: string }) {
 }
 
 function waitForFormToClose() {
-  return waitFor(() => expect(screen.queryByLabelText('Biography')).toBeNull());
+  return waitFor(() => expect(screen.queryByLabelText('Biography')).not.toBeOnTheScreen());
 }
 
 describe('saving', () => {
