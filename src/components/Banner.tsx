@@ -1,5 +1,6 @@
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 import { type Tone, TONE_COLORS } from '../theme/colors';
 import { RADII } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
@@ -18,10 +19,11 @@ interface BannerProps {
 
 export function Banner({ title, message, tone = 'warning', icon, action, style }: BannerProps) {
   const { colors } = useTheme();
+  const isCompact = useIsCompactLayout();
   const { container, content } = TONE_COLORS[tone];
   return (
     <View aria-live="polite" style={[styles.banner, { backgroundColor: colors[container] }, style]}>
-      <View style={styles.content}>
+      <View style={[styles.content, isCompact && styles.fullWidth]}>
         {icon && <Icon name={icon} color={content} />}
         <View style={styles.text}>
           {title !== undefined && (
@@ -52,6 +54,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.medium,
   },
   content: { flexGrow: 1, flexBasis: 110, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  fullWidth: { flexBasis: '100%' },
   text: { flex: 1 },
   action: { maxWidth: '100%' },
 });
