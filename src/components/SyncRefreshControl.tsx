@@ -1,33 +1,18 @@
-import { useState } from 'react';
-import { RefreshControl, type RefreshControlProps } from 'react-native';
+import type { RefreshControlProps } from 'react-native';
 
 import { useAppDispatch } from '../store/hooks';
 import { syncUserData } from '../store/userData/syncThunks';
-import { useTheme } from '../theme/theme';
+import { AsyncRefreshControl } from './AsyncRefreshControl';
 
-/** Pull to refresh the user's data. Android's ScrollView passes its content in as props. */
+/** Pull to refresh the user's data. */
 export function SyncRefreshControl({
   onRefresh,
   ...props
 }: Omit<RefreshControlProps, 'refreshing'>) {
   const dispatch = useAppDispatch();
-  const { colors } = useTheme();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  const refreshData = async () => {
-    setIsRefreshing(true);
+  const refreshData = () => {
     onRefresh?.();
-    await dispatch(syncUserData());
-    setIsRefreshing(false);
+    return dispatch(syncUserData());
   };
-  return (
-    <RefreshControl
-      {...props}
-      refreshing={isRefreshing}
-      onRefresh={() => void refreshData()}
-      tintColor={colors.primary}
-      colors={[colors.primary]}
-      progressBackgroundColor={colors.surface}
-    />
-  );
+  return <AsyncRefreshControl {...props} onRefresh={refreshData} />;
 }

@@ -18,15 +18,6 @@ export function upsertStopOptions(
   return [...(otherEntries ?? []), stopOptions];
 }
 
-export function filterStopOptions(
-  allStopOptions: readonly StopOptions[] | undefined,
-  exhibitions: readonly { id: string }[],
-): StopOptions[] {
-  return (allStopOptions ?? []).filter(({ exhibitionId }) =>
-    exhibitions.some(({ id }) => id === exhibitionId),
-  );
-}
-
 /** One label for each option that differs from the day's default. */
 export function getStopOptionLabels({ isMustSee, entryTime, visitMinutes }: StopOptions): string[] {
   return [

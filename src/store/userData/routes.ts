@@ -1,4 +1,4 @@
-import { type DayOptions, scheduleRoute } from '@hallway/core';
+import { type DayOptions, scheduleRoute, type StopOptions } from '@hallway/core';
 
 import type { Exhibition, Route } from '../../api/types';
 
@@ -8,6 +8,15 @@ export function getDayOptions(route: Route): DayOptions {
   const { date, startTime, startPoint, visitMinutes, stopOptions, finishTime, breakOptions } =
     route;
   return { date, startTime, startPoint, visitMinutes, stopOptions, finishTime, breakOptions };
+}
+
+export function filterStopOptions(
+  allStopOptions: readonly StopOptions[] | undefined,
+  exhibitions: readonly { id: string }[],
+): StopOptions[] {
+  return (allStopOptions ?? []).filter(({ exhibitionId }) =>
+    exhibitions.some(({ id }) => id === exhibitionId),
+  );
 }
 
 /**
@@ -23,9 +32,7 @@ export function getPlanRequest(options: DayOptions, exhibitions: readonly Exhibi
     startPoint: { lat, lng, label },
     visitMinutes: options.visitMinutes,
     exhibitionIds,
-    stopOptions: (options.stopOptions ?? []).filter(({ exhibitionId }) =>
-      exhibitionIds.includes(exhibitionId),
-    ),
+    stopOptions: filterStopOptions(options.stopOptions, exhibitions),
     finishTime: options.finishTime ?? null,
     breakOptions: options.breakOptions ?? null,
   };

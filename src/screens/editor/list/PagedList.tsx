@@ -1,12 +1,12 @@
-import { type ReactElement, useMemo, useState } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { type ReactElement, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { toApiError } from '../../../api/apiError';
+import { AsyncRefreshControl } from '../../../components/AsyncRefreshControl';
 import { Banner } from '../../../components/Banner';
 import { EmptyState, ErrorState } from '../../../components/EmptyState';
 import { SkeletonRows } from '../../../components/Skeleton';
 import { Spinner } from '../../../components/Spinner';
-import { useTheme } from '../../../theme/theme';
 import { CardFlatList } from './CardFlatList';
 
 interface Pages<Item> {
@@ -39,18 +39,10 @@ interface PagedListProps<Item> {
 
 export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>) {
   const { query, searchText, footer, renderRow } = props;
-  const { colors } = useTheme();
-  const [isRefreshing, setIsRefreshing] = useState(false);
   // The previous search's rows stay while the next one loads, but not once it has failed.
   const data = query.error ? query.currentData : query.data;
   const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
   const hasFailed = Boolean(query.error) && !query.isFetching && items.length > 0;
-
-  const refreshList = async () => {
-    setIsRefreshing(true);
-    await query.refetch();
-    setIsRefreshing(false);
-  };
 
   return (
     <CardFlatList
@@ -61,15 +53,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
       onEndReached={() => {
         if (query.hasNextPage && !query.isFetching && !query.error) query.fetchNextPage();
       }}
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={() => void refreshList()}
-          tintColor={colors.primary}
-          colors={[colors.primary]}
-          progressBackgroundColor={colors.surface}
-        />
-      }
+      refreshControl={<AsyncRefreshControl onRefresh={query.refetch} />}
       ListHeaderComponent={
         hasFailed && !query.isFetchNextPageError ? (
           <RetryBanner title="This list may be out of date" onRetry={query.refetch} />

@@ -4,8 +4,8 @@ import { useState } from 'react';
 import type { Route } from '../../../api/types';
 import { useLocalNow } from '../../../hooks/useNow';
 import type { UserLocation } from '../../../hooks/useUserLocation';
+import { filterStopOptions } from '../../../store/userData/routes';
 import { CURRENT_LOCATION_LABEL } from '../startPoint';
-import { filterStopOptions } from '../stopOptions';
 import { resolveStartPoint, resolveStartTime, type StartChoice } from './dayDefaults';
 import type { StopSelection } from './useStopSelection';
 
